@@ -1,0 +1,27 @@
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mime: string;
+}
+
+/** A cancelled picker gives an empty list or null. */
+export interface Pickers {
+  photos: (options: { multiple: boolean }) => Promise<PickedFile[]>;
+  camera: () => Promise<PickedFile | null | 'refused'>;
+  file: () => Promise<PickedFile | null>;
+}
+
+export interface ImageLimits {
+  maxEdge: number;
+  format: 'jpeg' | 'png';
+  /** JPEG quality, 0 to 1. */
+  quality?: number;
+}
+
+export interface Images {
+  /**
+   * Re-encodes an image upright and without metadata, never enlarging it. Gives the URI of a
+   * temporary copy, and rejects when the image cannot be read.
+   */
+  shrink: (uri: string, limits: ImageLimits) => Promise<string>;
+}

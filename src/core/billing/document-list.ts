@@ -1,0 +1,96 @@
+import { sql } from 'kysely';
+import { page } from '../db/paging';
+import type { Reader } from '../db/store';
+import type { DocumentStatus, DocumentType } from '../db/tables/billing';
+import { matchingIds } from '../search/word-index';
+
+export interface DocumentFilter {
+  type?: DocumentType;
+  /** A status, or a state of the balance. Owed is Unpaid and PartPaid together. */
+  show?: DocumentStatus | 'Owed' | 'Overdue' | 'RefundDue';
+  customerId?: string;
+  leadId?: string;
+  search?: string;
+}
+
+export type DocumentSummary = Awaited<ReturnType<typeof listDocuments>>[number];
+
+/** What a row in any list of documents shows. */
+export const documentSummaries = (r: Reader) =>
+  r.db.selectFrom('documents').select([
+    'documents.id',
+    'type',
+    'kind',
+    'status',
+    'number',
+    'issueDate',
+    'dueDate',
+    'totalCents',
+    'paidCents',
+    'creditedCents',
+    'writtenOffCents',
+    'refundedCents',
+    'balanceCents',
+    sql<string | null>`coalesce(
+        (select name from customers where id = documents.customerId),
+        (select name from leads where id = documents.leadId))`.as('addressee'),
+  ]);
+
+/** Newest first, except that what is owed comes in the order it falls due. */
+export function listDocuments(r: Reader, filter: DocumentFilter, after?: object) {
+  const { type, show, customerId, leadId, search } = filter;
+  let query = documentSummaries(r);
+  if (customerId) query = query.where('customerId', '=', customerId);
+  if (leadId) query = query.where('leadId', '=', leadId);
+
+  const numbers = matchingIds('document', search);
+  const customers = matchingIds('customer', search);
+  const leads = matchingIds('lead', search);
+  if (numbers && customers && leads) {
+    query = query.where((eb) =>
+      eb('id', 'in', numbers).or('customerId', 'in', customers).or('leadId', 'in', leads),
+    );
+  }
+
+  // The partial indexes on the balance apply only when its bound is a literal.
+  if (show === 'Owed' || show === 'Overdue') {
+    query = query.where('balanceCents', '>', sql.lit(0));
+    if (show === 'Overdue') query = query.where('dueDate', '<', r.today);
+    return page(query, ['dueDate', 'id'], 'asc', after);
+  }
+  if (show === 'RefundDue') {
+    return page(query.where('balanceCents', '<', sql.lit(0)), ['issueDate', 'id'], 'desc', after);
+  }
+  if (show) query = query.where('status', '=', show);
+  // While searching, "+" keeps SQLite from walking every document of the type to find the matches.
+  if (type) query = query.where(numbers ? sql<string>`+type` : 'type', '=', type);
+  return page(query, ['issueDate', 'id'], 'desc', after);
+}
+
+/** The count and sum of unpaid invoices, and of those that are overdue. */
+export function readOwed(r: Reader) {
+  const overdue = sql`filter (where dueDate < ${r.today})`;
+  return r.db
+    .selectFrom('documents')
+    .select([
+      sql<number>`count(*)`.as('count'),
+      sql<number>`coalesce(sum(balanceCents), 0)`.as('cents'),
+      sql<number>`count(*) ${overdue}`.as('overdueCount'),
+      sql<number>`coalesce(sum(balanceCents) ${overdue}, 0)`.as('overdueCents'),
+    ])
+    .where('balanceCents', '>', sql.lit(0))
+    .executeTakeFirstOrThrow();
+}
+
+/** What one customer owes, and what is due back to them. */
+export function readCustomerBalance(r: Reader, customerId: string) {
+  return r.db
+    .selectFrom('documents')
+    .select([
+      sql<number>`coalesce(sum(max(balanceCents, 0)), 0)`.as('owedCents'),
+      sql<number>`coalesce(sum(max(-balanceCents, 0)), 0)`.as('refundDueCents'),
+    ])
+    .where('customerId', '=', customerId)
+    .where('balanceCents', '<>', sql.lit(0))
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,118 @@
+import { sumBy } from '../base/money';
+import { refuse } from '../base/refusal';
+import type { Reader, Writer } from '../db/store';
+import { setJobBilled } from '../jobs/jobs';
+import { readDocumentHead, type DocumentHead } from './documents';
+
+/** Keeps a quote or a job from being billed twice. */
+
+export interface Source {
+  jobId: string | null;
+  quoteId: string | null;
+}
+
+export function readSources(r: Reader, invoiceId: string): Promise<Source[]> {
+  return r.db
+    .selectFrom('invoiceSources')
+    .select(['jobId', 'quoteId'])
+    .where('invoiceId', '=', invoiceId)
+    .execute();
+}
+
+/** Notes what a draft invoice will bill. Nothing is claimed until it is issued. */
+export async function addSources(w: Writer, invoiceId: string, sources: Source[]): Promise<void> {
+  if (sources.length === 0) return;
+  const rows = sources.map(({ jobId, quoteId }) => ({
+    invoiceId,
+    jobId,
+    quoteId,
+    live: 0 as const,
+  }));
+  await w.db.insertInto('invoiceSources').values(rows).execute();
+}
+
+/** The issued, unvoided invoice that bills this source, if there is one. */
+export function readBillingInvoice(r: Reader, { jobId, quoteId }: Source) {
+  const query = r.db
+    .selectFrom('invoiceSources as source')
+    .innerJoin('documents', 'documents.id', 'source.invoiceId')
+    .select(['id', 'number'])
+    .where('live', '=', 1);
+  return quoteId
+    ? query.where('quoteId', '=', quoteId).executeTakeFirst()
+    : query.where('source.jobId', '=', jobId).where('quoteId', 'is', null).executeTakeFirst();
+}
+
+export async function checkUnbilled(r: Reader, source: Source): Promise<void> {
+  const invoice = await readBillingInvoice(r, source);
+  if (source.quoteId) {
+    const quote = await readDocumentHead(r, source.quoteId);
+    if (invoice) refuse(`Quote ${quote.number} is already billed on ${invoice.number}.`);
+    if (quote.status !== 'Accepted') refuse('Only an accepted quote can be invoiced.');
+  } else if (source.jobId) {
+    if (invoice)
+      refuse(`This job is already billed on ${invoice.number}. Quote any extra work.`, 'jobId');
+    const [quote] = await readAcceptedQuotes(r, source.jobId);
+    if (quote) refuse(`This job is billed through its accepted quote, ${quote.number}.`, 'jobId');
+  }
+}
+
+export async function claimSources(
+  w: Writer,
+  invoice: Pick<DocumentHead, 'id' | 'jobId' | 'sourceQuoteId'>,
+): Promise<void> {
+  const sources = await readSources(w, invoice.id);
+  if (sources.length === 0) {
+    if (!invoice.jobId && !invoice.sourceQuoteId) return;
+    sources.push({ jobId: invoice.jobId, quoteId: invoice.sourceQuoteId });
+    await addSources(w, invoice.id, sources);
+  }
+  for (const source of sources) await checkUnbilled(w, source);
+  await w.db
+    .updateTable('invoiceSources')
+    .set({ live: 1 })
+    .where('invoiceId', '=', invoice.id)
+    .execute();
+  for (const { jobId } of sources) await refreshJobBilled(w, jobId);
+}
+
+export async function releaseSources(w: Writer, invoiceId: string): Promise<void> {
+  const sources = await w.db
+    .updateTable('invoiceSources')
+    .set({ live: 0 })
+    .where('invoiceId', '=', invoiceId)
+    .returning('jobId')
+    .execute();
+  for (const { jobId } of sources) await refreshJobBilled(w, jobId);
+}
+
+/** A job's accepted quotes, each with what is left to bill on it. */
+export async function readAcceptedQuotes(r: Reader, jobId: string) {
+  const documents = await r.db
+    .selectFrom('documents')
+    .leftJoin('invoiceSources', (join) => join.onRef('quoteId', '=', 'id').on('live', '=', 1))
+    .select(['id', 'number', 'kind', 'status', 'sourceQuoteId', 'totalCents', 'invoiceId'])
+    .where('documents.jobId', '=', jobId)
+    .orderBy('id')
+    .execute();
+  const liveStages = documents.filter(({ kind, status }) => kind === 'stage' && status !== 'Void');
+  return documents
+    .filter((document) => document.status === 'Accepted')
+    .map(({ id, number, totalCents, invoiceId }) => {
+      const stages = liveStages.filter((stage) => stage.sourceQuoteId === id);
+      const unbilledCents = invoiceId ? 0 : totalCents - sumBy(stages, (stage) => stage.totalCents);
+      const isStaged = stages.length > 0;
+      const isBilled = invoiceId !== null || (isStaged && unbilledCents === 0);
+      return { id, number, totalCents, unbilledCents, isStaged, isBilled };
+    });
+}
+
+/** Call after anything that changes what is left to bill on a job. */
+export async function refreshJobBilled(w: Writer, jobId: string | null): Promise<void> {
+  if (!jobId) return;
+  const quotes = await readAcceptedQuotes(w, jobId);
+  const billed = quotes.length
+    ? quotes.every((quote) => quote.isBilled)
+    : (await readBillingInvoice(w, { jobId, quoteId: null })) !== undefined;
+  await setJobBilled(w, jobId, billed);
+}

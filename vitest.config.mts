@@ -1,0 +1,5 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: { include: ['src/core/**/*.test.ts', 'bench/**/*.test.ts'], testTimeout: 120_000 },
+});
