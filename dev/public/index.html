@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+
+      /* On a desktop, show the app at a phone's width. A touch device uses its whole screen. */
+      @media (pointer: fine) and (min-width: 500px) {
+        html {
+          background: #57505a;
+        }
+        body {
+          width: 420px;
+          margin: 0 auto !important;
+          /* Sheets are fixed to the viewport unless an ancestor has a transform. */
+          transform: translateZ(0);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,1 @@
+export { RootStack as default } from '../screens/start/RootStack';

@@ -1,0 +1,16 @@
+import Wrench from 'lucide-react-native/icons/wrench';
+import { listJobs } from '../../core/jobs/job-list';
+import { usePages } from '../../hooks/useRead';
+import { Empty } from '../../ui/Empty';
+import { InlineList } from '../../ui/List';
+import { JobRow } from './JobRow';
+
+export function CustomerJobs({ customerId }: { customerId: string }) {
+  return (
+    <InlineList
+      pages={usePages(listJobs, { customerId })}
+      renderRow={(job) => <JobRow job={job} />}
+      empty={<Empty icon={Wrench} title="No jobs yet" hint="Tap New to add one." />}
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useCallback, useState } from 'react';
+import { useFormState, type FieldPath } from 'react-hook-form';
+import { attempt, Refusal } from '../../../core/base/refusal';
+import { validate } from '../../../core/base/validation';
+import type { Line } from '../../../core/db/tables/pricing';
+import { lineCents, linesSchema, MAX_LINES, singleLine } from '../../../core/pricing/lines';
+import { rateLabel } from '../../../core/settings/tax-rates';
+import { useBusiness } from '../../../hooks/app';
+import type { Form } from '../../../hooks/useFormValues';
+import { Rows, Section } from '../../../ui/Card';
+import { FieldError } from '../../../ui/Field';
+import { Row } from '../../../ui/Row';
+import { useField } from '../form/fields';
+import { OpenLine } from './OpenLine';
+import { useStartingRate } from './useStartingRate';
+
+interface WithLines {
+  lines: Line[];
+}
+
+interface LineEditorProps<Values extends WithLines> {
+  form: Form<Values>;
+  pricesIncludeTax: boolean;
+  customerId: string | null;
+}
+
+/** Edits a form's `lines`. One line is open at a time, so a hundred cost no more than one. */
+export function LineEditor<Values extends WithLines>({
+  pricesIncludeTax,
+  customerId,
+  ...props
+}: LineEditorProps<Values>) {
+  // The form library cannot narrow a generic form to the one field that is used here.
+  const form = props.form as unknown as Form<WithLines>;
+  const { control, getValues, setError } = form;
+  const [{ value, onChange, error }] = useField(form, 'lines');
+  const { errors } = useFormState({ control, name: 'lines' });
+  const lines = value ?? [];
+  const isUnpriced = lines.length === 1 && lines[0]?.unitCents === 0;
+  const [open, setOpen] = useState({ index: isUnpriced ? 0 : -1, isNew: false });
+
+  const startingRateId = useStartingRate(customerId, (from, to) =>
+    onChange(lines.map((line) => (line.taxRateId === from ? { ...line, taxRateId: to } : line))),
+  );
+
+  /** The open line stays open until it is valid, so nothing typed into it is lost. */
+  const openLine = useCallback(
+    (index: number, isNew = false) => {
+      const checked = attempt(() => validate(linesSchema, getValues('lines')));
+      if (checked instanceof Refusal) {
+        for (const [path, message] of Object.entries(checked.fields)) {
+          setError(`lines${path}` as FieldPath<WithLines>, { message });
+        }
+        return false;
+      }
+      setOpen({ index, isNew });
+      return true;
+    },
+    [getValues, setError],
+  );
+
+  function add() {
+    if (lines.length >= MAX_LINES)
+      return setError('lines', { message: `There can be at most ${MAX_LINES} lines.` });
+    if (openLine(lines.length, true)) onChange([...lines, singleLine('', 0, startingRateId)]);
+  }
+
+  /** Takes the open line out and, unless it is being removed, puts it back at `index`. */
+  function place(index: number, ...line: Line[]) {
+    const next = lines.filter((_, position) => position !== open.index);
+    next.splice(index, 0, ...line);
+    onChange(next);
+  }
+
+  return (
+    <Section title="Lines">
+      <Rows>
+        {lines.map((line, index) =>
+          index === open.index ? (
+            <OpenLine
+              key={`open ${index}`}
+              line={line}
+              errors={errors.lines?.[index]}
+              pricesIncludeTax={pricesIncludeTax}
+              autoFocus={open.isNew}
+              canMove={{ up: index > 0, down: index < lines.length - 1 }}
+              onChange={(changed) => place(index, changed)}
+              onMove={(by) => openLine(index + by) && place(index + by, line)}
+              onRemove={() => {
+                place(index);
+                setOpen({ index: -1, isNew: false });
+              }}
+            />
+          ) : (
+            <ClosedLine key={index} {...line} index={index} onOpen={openLine} />
+          ),
+        )}
+        <Row icon={Plus} ink="accent" title="Add line" onPress={add} />
+      </Rows>
+      <FieldError message={error} />
+    </Section>
+  );
+}
+
+const ClosedLine = memo(function ClosedLine({
+  index,
+  onOpen,
+  ...line
+}: Line & { index: number; onOpen: (index: number) => void }) {
+  return <LineRow line={line} onPress={() => onOpen(index)} />;
+});
+
+export function LineRow({ line, onPress }: { line: Line; onPress?: () => void }) {
+  const { format, rates } = useBusiness();
+  const rate = rates.find(({ id }) => id === line.taxRateId);
+  const chargesTax = rate !== undefined || rates.some(({ retired }) => !retired);
+  return (
+    <Row
+      title={line.description || 'No description'}
+      detail={[
+        `${format.quantity(line.quantityMilli)} × ${format.money(line.unitCents)}`,
+        chargesTax && rateLabel(rate, format),
+      ]}
+      value={format.money(lineCents(line))}
+      onPress={onPress}
+    />
+  );
+}
