@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { toHex } from '@exodus/bytes/hex.js';
 import type { Files } from '../../src/core/base/services/files';
 
 /** Files live in the browser's origin-private file system, so they survive a reload. */
@@ -21,23 +22,53 @@ export async function readBlob(path: string): Promise<File> {
   return (await folder.getFileHandle(name)).getFile();
 }
 
-export async function writeBlob(path: string, blob: Blob): Promise<void> {
+export async function openForWriting(path: string): Promise<WritableStream> {
   const { folder, name } = await locate(path, true);
-  const file = await folder.getFileHandle(name, { create: true });
-  await blob.stream().pipeTo(await file.createWritable());
+  return (await folder.getFileHandle(name, { create: true })).createWritable();
+}
+
+export async function writeBlob(path: string, blob: Blob): Promise<void> {
+  await blob.stream().pipeTo(await openForWriting(path));
+}
+
+export async function download(path: string, as: { name?: string; mime?: string } = {}) {
+  const file = await readBlob(path);
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file.slice(0, file.size, as.mime));
+  link.download = as.name ?? file.name;
+  link.click();
 }
 
 const displayed = new Map<string, string>();
 
 export const files: Files = {
   copyIn: async (uri, path) => writeBlob(path, await (await fetch(uri)).blob()),
-  readBase64: async (path) => toBase64(new Uint8Array(await (await readBlob(path)).arrayBuffer())),
+  copyOut: (path) => download(path).then(() => true),
+  copy: async (from, to) => writeBlob(to, await readBlob(from)),
+  move: (from, to) => files.copy(from, to).then(() => files.remove(from)),
+  writeText: (path, text) => writeBlob(path, new Blob([text])),
+  readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
+  readBase64: async (path) => toBase64(await files.readBytes(path)),
+  async sha256(path) {
+    const bytes = await (await readBlob(path)).arrayBuffer();
+    return toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)));
+  },
   size: (path) => readBlob(path).then((file) => file.size, nullIfMissing),
+  async list(path) {
+    const found = await locate(`${path}/`).catch(nullIfMissing);
+    return found ? Array.fromAsync(found.folder.keys()) : [];
+  },
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
   async displayUri(path) {
     const uri = displayed.get(path) ?? URL.createObjectURL(await readBlob(path));
     displayed.set(path, uri);
     return uri;
   },
+  // Downloaded, since an attached web page opened in a tab would run with the app's own origin.
+  open: async (path, as) => (await download(path, as).catch(nullIfMissing)) !== null,
   async remove(path) {
     await locate(path)
       .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
