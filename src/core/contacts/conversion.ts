@@ -1,26 +1,38 @@
 import { refuse } from '../base/refusal';
 import type { Writer } from '../db/store';
-import { logActivity, shareLeadHistory } from '../timeline/timeline';
-import { saveCustomer } from './customers';
+import { copyTags } from '../tags/tag-links';
+import { reassignHistory } from '../timeline/owner';
+import { logActivity } from '../timeline/timeline';
+import { readCustomer, saveCustomer } from './customers';
 import { moveLead, readLead } from './leads';
 
 /**
- * Makes a customer of a lead, or links it to an existing one, and locks it to Won. Screens call
- * billing's `convertLead`, which also hands the lead's quotes over.
+ * Makes a customer of a lead, or links it to an existing one and fills that one's blanks, and locks
+ * it to Won. Screens call billing's `convertLead`, which also hands the lead's quotes over.
  */
 export async function makeCustomerOfLead(w: Writer, leadId: string, existingCustomerId?: string) {
-  const { name, company, phone, email, ...lead } = await readLead(w, leadId);
+  const lead = await readLead(w, leadId);
   if (lead.customerId) refuse('This lead is already a customer.');
-  const customerId = existingCustomerId ?? (await saveCustomer(w, { name, company, phone, email }));
+  const existing = existingCustomerId ? await readCustomer(w, existingCustomerId) : undefined;
+  const customerId = await saveCustomer(w, {
+    ...existing,
+    name: existing?.name ?? lead.name,
+    company: existing?.company ?? lead.company,
+    phone: existing?.phone ?? lead.phone,
+    email: existing?.email ?? lead.email,
+    billingAddress: existing?.billingAddress ?? lead.address,
+    notes: existing?.notes ?? lead.notes,
+  });
   await moveLead(w, leadId, 'Won');
   await w.db.updateTable('leads').set({ customerId }).where('id', '=', leadId).execute();
+  // New work brings an archived customer back.
   await w.db
     .updateTable('customers')
-    .set({ leadId })
+    .set({ leadId: existing?.leadId ?? leadId, archived: 0, merged: 0 })
     .where('id', '=', customerId)
-    .where('leadId', 'is', null)
     .execute();
   await logActivity(w, { leadId, type: 'stage_change', summary: 'Converted to a customer' });
-  await shareLeadHistory(w, leadId, customerId);
+  await reassignHistory(w, { leadId }, { customerId });
+  await copyTags(w, { leadId }, { customerId });
   return customerId;
 }

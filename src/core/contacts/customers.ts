@@ -1,36 +1,63 @@
+import { sql } from 'kysely';
 import { object, type InferType } from 'yup';
 import { found } from '../base/refusal';
-import { LONG_TEXT, optionalId, optionalText, validate } from '../base/validation';
+import { optionalId, optionalText, validate } from '../base/validation';
+import { toFlag, type Flag } from '../db/columns';
+import { insertMany } from '../db/insert-many';
 import { page } from '../db/paging';
 import type { Reader, Writer } from '../db/store';
-import { matchingIds, reindex } from '../search/word-index';
-import { fold } from '../search/words';
-import { contactFields, contactWords } from './contact-fields';
+import { addToIndex, matchingIds, reindex } from '../search/word-index';
+import { taggedIds } from '../tags/tag-links';
+import {
+  addressField,
+  contactColumns,
+  contactFields,
+  newContactColumns,
+  searchEntry,
+  type Provenance,
+} from './contact-fields';
 
-const customerSchema = object({
+export const customerSchema = object({
   ...contactFields,
-  billingAddress: optionalText(1000),
-  notes: optionalText(LONG_TEXT),
+  billingAddress: addressField,
   taxId: optionalText(),
   taxRateId: optionalId(),
 });
 
-export type CustomerInput = Partial<InferType<typeof customerSchema>> & { id?: string };
+export type ValidCustomer = InferType<typeof customerSchema>;
+export type CustomerInput = Partial<ValidCustomer> & { id?: string };
 export type Customer = Awaited<ReturnType<typeof readCustomer>>;
 export type CustomerSummary = Awaited<ReturnType<typeof listCustomers>>[number];
 
+function customerColumns(w: Writer, customer: ValidCustomer) {
+  const { billingAddress, taxId, taxRateId } = customer;
+  return { ...contactColumns(w, customer), billingAddress, taxId, taxRateId };
+}
+
 /** Adds a customer, or changes the one that `input.id` names. */
 export async function saveCustomer(w: Writer, input: CustomerInput): Promise<string> {
-  const customer = validate(customerSchema, input);
+  const row = customerColumns(w, validate(customerSchema, input));
   const id = input.id ?? w.newId();
-  const row = { ...customer, sortName: fold(customer.name), updatedAt: w.now };
   await w.db
     .insertInto('customers')
     .values({ ...row, id, createdAt: w.now })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
-  await reindex(w, 'customer', { id, words: contactWords(customer) });
+  await reindex(w, 'customer', searchEntry({ ...row, id }));
   return id;
+}
+
+/** Adds many customers that have already passed `customerSchema`, and gives their ids in order. */
+export async function insertCustomers(
+  w: Writer,
+  customers: readonly (ValidCustomer & Provenance)[],
+): Promise<string[]> {
+  const rows = customers.map((customer) =>
+    Object.assign(customerColumns(w, customer), newContactColumns(w, customer)),
+  );
+  await insertMany(w.db, 'customers', rows);
+  await addToIndex(w, 'customer', rows.map(searchEntry));
+  return rows.map(({ id }) => id);
 }
 
 export async function moveCustomersToRate(w: Writer, from: string, to: string | null) {
@@ -50,7 +77,16 @@ export async function readCustomer(r: Reader, id: string) {
   return found(row, 'customer');
 }
 
-export function listCustomers(r: Reader, filter: { search?: string }, after?: object) {
+export interface CustomerFilter {
+  search?: string;
+  tagId?: string;
+  /** Lists the archived in place of the others. */
+  archived?: boolean;
+}
+
+export function listCustomers(r: Reader, filter: CustomerFilter, after?: object) {
+  const { search, tagId, archived = false } = filter;
+  const matches = matchingIds('customer', search);
   let query = r.db
     .selectFrom('customers')
     .select(['id', 'name', 'sortName', 'company', 'phone', 'email', 'billingAddress'])
@@ -62,8 +98,9 @@ export function listCustomers(r: Reader, filter: { search?: string }, after?: ob
         .where('balanceCents', '<>', eb.lit(0))
         .as('balanceCents'),
     )
-    .where('archived', '=', 0);
-  const matches = matchingIds('customer', filter.search);
+    // "+" keeps SQLite from walking every customer by name to find the few that match.
+    .where(matches || tagId ? sql<Flag>`+archived` : 'archived', '=', toFlag(archived));
   if (matches) query = query.where('id', 'in', matches);
+  if (tagId) query = query.where('id', 'in', taggedIds(r, 'customerId', tagId));
   return page(query, ['sortName', 'id'], 'asc', after);
 }

@@ -1,11 +1,6 @@
-/** Links that other apps open. Every piece of the user's text is encoded or reduced to digits. */
+import { dialable } from './phone';
 
-const dialable = (phone: string) =>
-  phone
-    .normalize('NFKC')
-    .replace(/^(\s*\+\d+\s*)\(0\)/, '$1')
-    .replace(/(\d)[\s,;]*(ext|x|#).*$/i, '$1')
-    .replace(/[^\d+]/g, '');
+/** Links that other apps open. Every piece of the user's text is encoded or reduced to digits. */
 
 export const callLink = (phone: string) => `tel:${dialable(phone)}`;
 

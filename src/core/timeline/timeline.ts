@@ -2,8 +2,8 @@ import type { Insertable } from 'kysely';
 import { page } from '../db/paging';
 import type { Schema } from '../db/schema';
 import type { Reader, Writer } from '../db/store';
+import type { ContactOwner } from './owner';
 
-export type TimelineOwner = { customerId: string } | { leadId: string };
 export type Activity = Awaited<ReturnType<typeof listTimeline>>[number];
 
 export async function logActivity(
@@ -16,12 +16,12 @@ export async function logActivity(
     .execute();
 }
 
-/** Shows a converted lead's history on its customer too, without copying it. */
-export async function shareLeadHistory(w: Writer, leadId: string, customerId: string) {
-  await w.db.updateTable('activities').set({ customerId }).where('leadId', '=', leadId).execute();
+/** Takes back the entry that a follow-up made when it was marked done. */
+export async function unlogFollowUp(w: Writer, followUpId: string): Promise<void> {
+  await w.db.deleteFrom('activities').where('followUpId', '=', followUpId).execute();
 }
 
-export function listTimeline(r: Reader, owner: TimelineOwner, after?: object) {
+export function listTimeline(r: Reader, owner: ContactOwner, after?: object) {
   const query = r.db
     .selectFrom('activities')
     .selectAll()

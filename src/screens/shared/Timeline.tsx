@@ -7,7 +7,8 @@ import Milestone from 'lucide-react-native/icons/milestone';
 import Phone from 'lucide-react-native/icons/phone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { listTimeline, type Activity, type TimelineOwner } from '../../core/timeline/timeline';
+import type { ContactOwner } from '../../core/timeline/owner';
+import { listTimeline, type Activity } from '../../core/timeline/timeline';
 import { useFormat } from '../../hooks/app';
 import { usePages } from '../../hooks/useRead';
 import { Empty } from '../../ui/Empty';
@@ -30,7 +31,7 @@ function subjectOf({ paymentId, documentId, jobId }: Activity): string | null {
   return jobId && `/job/${jobId}`;
 }
 
-export function Timeline({ owner }: { owner: TimelineOwner }) {
+export function Timeline({ owner }: { owner: ContactOwner }) {
   const router = useRouter();
   const format = useFormat();
   return (

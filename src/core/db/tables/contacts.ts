@@ -13,7 +13,14 @@ interface ContactColumns {
   email: string | null;
   /** The name without case or accents, since SQLite folds only ASCII. */
   sortName: string;
+  /** What the duplicate check compares. */
+  nameKey: string | null;
+  phoneKey: string | null;
+  emailKey: string | null;
+  notes: string | null;
   archived: Generated<Flag>;
+  /** Emptied into another record by a merge, which also archives it. */
+  merged: Generated<Flag>;
   createdAt: Timestamp;
   updatedAt: Timestamp;
 }
@@ -21,14 +28,14 @@ interface ContactColumns {
 export interface ContactTables {
   customers: ContactColumns & {
     billingAddress: string | null;
-    /** Private: never printed. */
-    notes: string | null;
+
     taxId: string | null;
     /** The rate that this customer's new lines start with, in place of the profile's. */
     taxRateId: string | null;
     leadId: string | null;
   };
   leads: ContactColumns & {
+    address: string | null;
     source: string | null;
     campaignId: string | null;
     estValueCents: number;
@@ -36,6 +43,8 @@ export interface ContactTables {
     /** Set by conversion, which locks the lead to Won. */
     customerId: string | null;
   };
+  /** The leads of each stage that are not archived. Triggers keep it, so nothing else writes it. */
+  stageTotals: { stage: LeadStage; count: number; valueCents: number };
   campaigns: {
     id: string;
     name: string;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../../schema';
 import {
   atLeast,
@@ -20,10 +21,23 @@ const contactColumns = {
   phone: optional(text),
   email: optional(text),
   sortName: text,
+  nameKey: optional(text),
+  phoneKey: optional(text),
+  emailKey: optional(text),
+  notes: optional(text),
   archived: flag,
+  merged: flag,
   createdAt: text,
   updatedAt: text,
 };
+
+const duplicateIndexes = {
+  ByNameKey: sparse('nameKey'),
+  ByPhoneKey: sparse('phoneKey'),
+  ByEmailKey: sparse('emailKey'),
+};
+
+const STAGES = ['New', 'Contacted', 'Qualified', 'Proposal', 'Won', 'Lost'] as const;
 
 export async function createContacts(db: Db): Promise<void> {
   await createTable(db, 'campaigns', {
@@ -37,7 +51,6 @@ export async function createContacts(db: Db): Promise<void> {
   await createTable(db, 'customers', {
     ...contactColumns,
     billingAddress: optional(text),
-    notes: optional(text),
     taxId: optional(text),
     taxRateId: optional(reference('taxRates')),
     leadId: optional(reference('leads', 'set null')),
@@ -45,6 +58,8 @@ export async function createContacts(db: Db): Promise<void> {
   await createIndexes(db, 'customers', {
     ByName: { on: ['archived', 'sortName', 'id'] },
     ByLead: sparse('leadId'),
+    ByTaxRate: sparse('taxRateId'),
+    ...duplicateIndexes,
   });
 
   await createTable(
@@ -52,13 +67,43 @@ export async function createContacts(db: Db): Promise<void> {
     'leads',
     {
       ...contactColumns,
+      address: optional(text),
       source: optional(text),
       campaignId: optional(reference('campaigns', 'set null')),
       estValueCents: atLeast(0),
-      stage: oneOf('New', 'Contacted', 'Qualified', 'Proposal', 'Won', 'Lost'),
+      stage: oneOf(...STAGES),
       customerId: optional(reference('customers')),
     },
     { checks: { convertedIsWon: "customerId is null or stage = 'Won'" } },
   );
-  await createIndexes(db, 'leads', { ByCustomer: sparse('customerId') });
+  await createIndexes(db, 'leads', {
+    ByAge: { on: ['archived', 'id'] },
+    ByStage: { on: ['archived', 'stage', 'id'] },
+    ByCampaign: sparse('campaignId', 'id', 'merged', 'stage', 'estValueCents'),
+    ByCustomer: sparse('customerId'),
+    ...duplicateIndexes,
+  });
+  await createStageTotals(db);
+}
+
+/** The board's column heads, which would otherwise add up every lead at each drop. */
+async function createStageTotals(db: Db): Promise<void> {
+  await createTable(db, 'stageTotals', { stage: id, count: atLeast(0), valueCents: atLeast(0) });
+  await db
+    .insertInto('stageTotals')
+    .values(STAGES.map((stage) => ({ stage, count: 0, valueCents: 0 })))
+    .execute();
+
+  const tally = (sign: '+' | '-', row: 'old' | 'new') => `update stageTotals
+    set count = count ${sign} 1, valueCents = valueCents ${sign} ${row}.estValueCents
+    where stage = ${row}.stage and ${row}.archived = 0;`;
+  const triggers = {
+    leadAdded: `insert on leads begin ${tally('+', 'new')} end`,
+    leadDeleted: `delete on leads begin ${tally('-', 'old')} end`,
+    leadChanged: `update of stage, estValueCents, archived on leads
+      begin ${tally('-', 'old')} ${tally('+', 'new')} end`,
+  };
+  for (const [name, body] of Object.entries(triggers)) {
+    await sql`create trigger ${sql.id(name)} after ${sql.raw(body)}`.execute(db);
+  }
 }
