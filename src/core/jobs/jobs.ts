@@ -1,83 +1,118 @@
 import { boolean, object, string, type InferType } from 'yup';
-import { found, refuse } from '../base/refusal';
-import { LONG_TEXT, optionalDate, optionalText, requiredText, validate } from '../base/validation';
+import { refuse } from '../base/refusal';
+import {
+  LONG_TEXT,
+  optionalDate,
+  optionalText,
+  requiredText,
+  validate,
+  wholeNumber,
+} from '../base/validation';
+import { readCustomer } from '../contacts/customers';
 import { toFlag } from '../db/columns';
-import { insertMany } from '../db/insert-many';
 import type { Reader, Writer } from '../db/store';
-import { JOB_STATUSES } from '../db/tables/jobs';
-import { hasContent, LINE_COLUMNS, linesSchema } from '../pricing/lines';
+import { JOB_STATUSES, type Recurrence } from '../db/tables/jobs';
+import { hasContent, linesSchema } from '../pricing/lines';
 import { computeTotals } from '../pricing/totals';
-import { reindex } from '../search/word-index';
-import { wordsOf } from '../search/words';
 import { readProfile } from '../settings/profile';
 import { readTaxRates } from '../settings/tax-rates';
-import { logActivity } from '../timeline/timeline';
-import { setJobStatus } from './status';
+import { hasDocuments, insertJobRows, readJobContent, readJobHead, type JobHead } from './job-rows';
+import { moveVisit, type MoveScope } from './moving';
+import { recurrenceSchema } from './recurrence';
+import { continueSeries } from './series';
+import { changeContent, planFrom, setRecurrence } from './series-edits';
+import { logJob, setJobStatus } from './status';
 
-const jobSchema = object({
+export const jobSchema = object({
   customerId: string().required('Choose a customer.'),
   title: requiredText('Say what the job is.'),
   siteAddress: optionalText(1000),
   notes: optionalText(LONG_TEXT),
   scheduledOn: optionalDate(),
   scheduledTime: optionalText().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.'),
+  lengthMinutes: wholeNumber(1, 24 * 60, 'Choose a length of up to a day.')
+    .nullable()
+    .default(null),
   status: string().oneOf(JOB_STATUSES),
+  /** Left out, a job keeps the rule that it has. */
+  recurrence: recurrenceSchema.optional().default(undefined),
   pricesIncludeTax: boolean(),
   lines: linesSchema,
 });
 
-export type JobInput = Partial<InferType<typeof jobSchema>> & { id?: string };
-export type Job = Awaited<ReturnType<typeof readJob>>;
+type ValidJob = InferType<typeof jobSchema>;
+export type JobInput = Partial<ValidJob> & {
+  id?: string;
+  /** Which visits of a series a changed date or time applies to. */
+  moves?: MoveScope;
+};
 
-/** Adds a job, or changes the one that `input.id` names. A new job with a date is Scheduled. */
-export async function saveJob(w: Writer, input: JobInput): Promise<string> {
-  const { lines: typedLines, status, ...job } = validate(jobSchema, input);
-  if (job.scheduledTime && !job.scheduledOn) refuse('Choose a date for this time.', 'scheduledOn');
-  const before = input.id ? await readJob(w, input.id) : null;
-  const pricesIncludeTax =
-    job.pricesIncludeTax ?? (before ?? (await readProfile(w))).pricesIncludeTax;
-  const lines = typedLines.filter(hasContent);
-  computeTotals({ lines, pricesIncludeTax }, await readTaxRates(w));
-
-  const id = before?.id ?? w.newId();
-  const row = { ...job, pricesIncludeTax: toFlag(pricesIncludeTax), updatedAt: w.now };
-  if (before) {
-    if (before.customerId !== job.customerId && (await hasDocuments(w, id))) {
-      refuse('This job has documents, so it stays with its customer.', 'customerId');
-    }
-    await w.db.updateTable('jobs').set(row).where('id', '=', id).execute();
-    await w.db.deleteFrom('jobLines').where('jobId', '=', id).execute();
-  } else {
-    const firstStatus = status ?? (job.scheduledOn ? 'Scheduled' : 'Enquiry');
-    await w.db
-      .insertInto('jobs')
-      .values({ ...row, id, status: firstStatus, createdAt: w.now })
-      .execute();
-    await logActivity(w, {
-      customerId: job.customerId,
-      jobId: id,
-      type: 'job_status',
-      summary: `Job added: ${job.title}`,
-    });
-  }
-  await insertMany(
-    w.db,
-    'jobLines',
-    lines.map((line, position) => ({ ...line, jobId: id, position })),
-  );
-  await reindex(w, 'job', { id, words: wordsOf(job.title, job.siteAddress) });
-  if (before && status) await setJobStatus(w, id, status);
-  return id;
+function ruleOf({ recurrence }: ValidJob): Recurrence | null {
+  return recurrence?.freq ? { ...recurrence, freq: recurrence.freq } : null;
 }
 
-async function hasDocuments(r: Reader, jobId: string): Promise<boolean> {
-  const document = await r.db
-    .selectFrom('documents')
-    .select('jobId')
-    .where('jobId', '=', jobId)
-    .unionAll(r.db.selectFrom('invoiceSources').select('jobId').where('jobId', '=', jobId))
-    .executeTakeFirst();
-  return document !== undefined;
+/**
+ * Stores any number of jobs that have passed `jobSchema`, in a few statements and with no timeline
+ * entries. One with a date and no status is Scheduled. `billed` is for work invoiced elsewhere.
+ */
+export async function insertJobs(w: Writer, jobs: (ValidJob & { id: string; billed?: boolean })[]) {
+  const { pricesIncludeTax } = await readProfile(w);
+  const rows = jobs.map((job) => {
+    const rule = ruleOf(job);
+    const visit = { ...job, visitNumber: 1 };
+    return {
+      ...visit,
+      status: job.status ?? (job.scheduledOn ? 'Scheduled' : 'Enquiry'),
+      pricesIncludeTax: job.pricesIncludeTax ?? pricesIncludeTax,
+      seriesKey: rule && w.newId(),
+      plan: rule && planFrom(visit, rule),
+    };
+  });
+  await insertJobRows(w, rows);
+}
+
+/** Adds a job, or changes the one that `input.id` names. */
+export async function saveJob(w: Writer, input: JobInput): Promise<string> {
+  const valid = validate(jobSchema, input);
+  const before = input.id ? await readJobHead(w, input.id) : null;
+  checkDates(valid, before);
+  const job = {
+    ...valid,
+    id: before?.id ?? w.newId(),
+    lines: valid.lines.filter(hasContent),
+    pricesIncludeTax: valid.pricesIncludeTax ?? (before ?? (await readProfile(w))).pricesIncludeTax,
+  };
+  computeTotals(job, await readTaxRates(w));
+
+  if (!before) {
+    await insertJobs(w, [job]);
+    await logJob(w, job, 'Job added');
+    if (ruleOf(job) && job.status === 'Completed')
+      await continueSeries(w, await readJobHead(w, job.id));
+    return job.id;
+  }
+
+  if (before.customerId !== job.customerId && (await hasDocuments(w, job.id))) {
+    refuse('This job has documents, so it stays with its customer.', 'customerId');
+  }
+  const rule = ruleOf(job);
+  await changeContent(w, before, job);
+  // A rule is dropped before the move, which may clear the date, and set after it, from the new date.
+  if (job.recurrence && !rule) await setRecurrence(w, job.id, null);
+  await moveVisit(w, { jobId: job.id }, job, input.moves);
+  if (rule) await setRecurrence(w, job.id, rule);
+  if (job.status && job.status !== before.status) await setJobStatus(w, job.id, job.status);
+  return job.id;
+}
+
+function checkDates(job: ValidJob, before: JobHead | null): void {
+  const { scheduledOn, scheduledTime } = job;
+  if (scheduledTime && !scheduledOn) refuse('Choose a date for this time.', 'scheduledOn');
+  const until = ruleOf(job)?.until;
+  // The last visit may be moved past the end, so only a new end is checked.
+  if (until && scheduledOn && until < scheduledOn && until !== before?.plan?.until) {
+    refuse('This cannot be before the job’s date.', 'recurrence.until');
+  }
 }
 
 export async function setJobBilled(w: Writer, id: string, billed: boolean): Promise<void> {
@@ -93,19 +128,7 @@ export async function moveJobLinesToRate(w: Writer, from: string, to: string | n
 }
 
 export async function readJob(r: Reader, id: string) {
-  const row = await r.db
-    .selectFrom('jobs')
-    .innerJoin('customers', 'customers.id', 'jobs.customerId')
-    .selectAll('jobs')
-    .select('customers.name as customerName')
-    .where('jobs.id', '=', id)
-    .executeTakeFirst();
-  const job = found(row, 'job');
-  const lines = await r.db
-    .selectFrom('jobLines')
-    .select(LINE_COLUMNS)
-    .where('jobId', '=', id)
-    .orderBy('position')
-    .execute();
-  return { ...job, pricesIncludeTax: Boolean(job.pricesIncludeTax), lines };
+  const job = await readJobHead(r, id);
+  const { name: customerName } = await readCustomer(r, job.customerId);
+  return { ...job, ...(await readJobContent(r, job)), customerName };
 }

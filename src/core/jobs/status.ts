@@ -1,7 +1,8 @@
-import { found } from '../base/refusal';
 import type { Writer } from '../db/store';
 import { JOB_STATUSES, type JobStatus } from '../db/tables/jobs';
 import { logActivity } from '../timeline/timeline';
+import { isOpen, readJobHead, updateJob, type JobHead } from './job-rows';
+import { continueSeries } from './series';
 
 export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
   Enquiry: 'Enquiry',
@@ -12,30 +13,37 @@ export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
   Cancelled: 'Cancelled',
 };
 
-async function readStatus(w: Writer, id: string) {
-  const row = await w.db
-    .selectFrom('jobs')
-    .select(['customerId', 'title', 'status'])
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return found(row, 'job');
-}
-
-export async function setJobStatus(w: Writer, id: string, status: JobStatus): Promise<void> {
-  const job = await readStatus(w, id);
-  if (job.status === status) return;
-  await w.db.updateTable('jobs').set({ status, updatedAt: w.now }).where('id', '=', id).execute();
-  await logActivity(w, {
-    customerId: job.customerId,
-    jobId: id,
+/** Logs "Completed: Mow the lawn" and the like. */
+export function logJob(
+  w: Writer,
+  job: Pick<JobHead, 'id' | 'customerId' | 'title'>,
+  happening: string,
+) {
+  const { id: jobId, customerId, title } = job;
+  return logActivity(w, {
+    customerId,
+    jobId,
     type: 'job_status',
-    summary: `${JOB_STATUS_LABELS[status]}: ${job.title}`,
+    summary: `${happening}: ${title}`,
   });
 }
 
-/** Moves a job forward as its quote is sent or accepted, and leaves one that is further on. */
-export async function advanceJob(w: Writer, id: string, status: 'Quoted' | 'Scheduled') {
-  const job = await readStatus(w, id);
+/** Completing a recurring visit books the next. So does cancelling one, which skips it. */
+export async function setJobStatus(w: Writer, id: string, status: JobStatus): Promise<void> {
+  const job = await readJobHead(w, id);
+  if (job.status === status) return;
+  await updateJob(w, id, { status });
+  await logJob(w, job, job.plan && status === 'Cancelled' ? 'Skipped' : JOB_STATUS_LABELS[status]);
+  if (!isOpen({ status })) await continueSeries(w, job);
+}
+
+/** Moves a job forward as it is quoted, booked or begun, and leaves one that is further on. */
+export async function advanceJob(
+  w: Writer,
+  id: string,
+  status: 'Quoted' | 'Scheduled' | 'InProgress',
+) {
+  const job = await readJobHead(w, id);
   if (JOB_STATUSES.indexOf(job.status) < JOB_STATUSES.indexOf(status)) {
     await setJobStatus(w, id, status);
   }

@@ -1,0 +1,106 @@
+import { refuse } from '../base/refusal';
+import { toJson } from '../db/columns';
+import type { Writer } from '../db/store';
+import type { Recurrence, SeriesPlan } from '../db/tables/jobs';
+import {
+  hasDocuments,
+  isOpen,
+  readJobContent,
+  readJobHead,
+  replaceJobContent,
+  updateJob,
+  type Appointment,
+  type JobContent,
+  type JobHead,
+} from './job-rows';
+import { visitDate } from './recurrence';
+import { continueSeries, readLaterVisits } from './series';
+
+/** How an edit of one visit reaches the visits after it. */
+
+export const NEEDS_A_DATE = 'A repeating job needs a date.';
+
+const isBegun = ({ status }: Pick<JobHead, 'status'>) =>
+  status === 'InProgress' || status === 'Completed';
+
+/** The plan of a series that runs from this visit. */
+export function planFrom(
+  visit: Appointment & { visitNumber: number },
+  rule: Recurrence,
+): SeriesPlan {
+  const { freq, interval, until } = rule;
+  const anchorOn = visit.scheduledOn ?? refuse(NEEDS_A_DATE, 'scheduledOn');
+  return {
+    freq,
+    interval,
+    until,
+    anchorOn,
+    anchorNumber: visit.visitNumber,
+    time: visit.scheduledTime,
+  };
+}
+
+/** Makes later visits follow this one's date and time. Those that were moved alone stay put. */
+export async function shiftSeries(w: Writer, id: string): Promise<void> {
+  const job = await readJobHead(w, id);
+  if (!job.plan) return;
+  // A new time on 28 February must not turn a series on the 31st into one on the 28th.
+  const keepsDay = job.scheduledOn === visitDate(job.plan, job.visitNumber);
+  const plan = keepsDay ? { ...job.plan, time: job.scheduledTime } : planFrom(job, job.plan);
+  await updateJob(w, id, { plan: toJson(plan) });
+  for (const visit of await readLaterVisits(w, job)) {
+    if (!visit.plan) break;
+    const follows =
+      !isBegun(visit) && visit.scheduledOn === visitDate(visit.plan, visit.visitNumber);
+    const appointment = {
+      scheduledOn: visitDate(plan, visit.visitNumber),
+      scheduledTime: plan.time,
+    };
+    await updateJob(w, visit.id, { plan: toJson(plan), ...(follows && appointment) });
+  }
+}
+
+/** Starts, changes or stops the repeating from this visit on. */
+export async function setRecurrence(w: Writer, id: string, rule: Recurrence | null): Promise<void> {
+  const job = await readJobHead(w, id);
+  const keepsPace = rule?.freq === job.plan?.freq && rule?.interval === job.plan?.interval;
+  if (keepsPace && rule?.until === job.plan?.until) return;
+  const later = await readLaterVisits(w, job);
+
+  if (!rule) {
+    for (const visit of [job, ...later]) await updateJob(w, visit.id, { plan: null });
+  } else if (job.plan && keepsPace) {
+    for (const visit of [job, ...later]) {
+      await updateJob(w, visit.id, {
+        plan: toJson({ ...(visit.plan ?? job.plan), until: rule.until }),
+      });
+    }
+  } else {
+    if (later.some(isBegun) || (!isOpen(job) && later.some(isOpen))) {
+      refuse('Change how often on the next visit still to do.', 'recurrence.freq');
+    }
+    // Skips and moves belong to the old dates. They stay as jobs of their own.
+    for (const visit of later) await updateJob(w, visit.id, { seriesKey: null, plan: null });
+    await updateJob(w, id, {
+      seriesKey: job.seriesKey ?? w.newId(),
+      plan: toJson(planFrom(job, rule)),
+    });
+  }
+  if (!isOpen(job)) await continueSeries(w, await readJobHead(w, id));
+}
+
+/**
+ * Changes a job, and with it the later visits that were stored early as its copies. Otherwise a
+ * visit moved in advance would hand the old price on to the rest of the series.
+ */
+export async function changeContent(w: Writer, job: JobHead, content: JobContent): Promise<void> {
+  const describe = async (visit: JobHead) => JSON.stringify(await readJobContent(w, visit));
+  const before = await describe(job);
+  await replaceJobContent(w, job.id, content);
+  if (!isOpen(job)) return;
+  for (const { id, status } of await readLaterVisits(w, job)) {
+    if (isBegun({ status }) || (await hasDocuments(w, id))) continue;
+    if ((await describe(await readJobHead(w, id))) === before)
+      await replaceJobContent(w, id, content);
+  }
+}
