@@ -6,7 +6,9 @@ import type { Reminders } from '../src/core/base/services/reminders';
 export const idlePickers = (): Pickers => ({
   photos: async () => [],
   camera: async () => null,
+  interruptedPhotos: async () => [],
   file: async () => null,
+  contact: async () => null,
 });
 
 export const idleImages = (): Images => ({ shrink: async (uri) => uri });
@@ -15,4 +17,5 @@ export const idleReminders = (): Reminders => ({
   permission: async () => 'granted',
   requestPermission: async () => 'granted',
   replaceAll: async () => undefined,
+  onOpened: () => () => undefined,
 });

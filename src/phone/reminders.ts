@@ -1,40 +1,70 @@
 import * as Notifications from 'expo-notifications';
-import type { ReminderPermission, Reminders } from '../core/base/services/reminders';
+import { Linking } from 'react-native';
+import type { Reminder, ReminderPermission, Reminders } from '../core/base/services/reminders';
 
 const CHANNEL = 'follow-ups';
 
-function toPermission({
-  granted,
-  status,
-}: Notifications.NotificationPermissionsStatus): ReminderPermission {
-  if (granted) return 'granted';
-  return status === Notifications.PermissionStatus.UNDETERMINED ? 'unasked' : 'refused';
+const createChannel = () =>
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Follow-ups',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+async function permission(): Promise<ReminderPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android's status reads "denied" before it has ever asked, so it cannot tell the two apart.
+  if (!granted) return canAskAgain ? 'unasked' : 'refused';
+  return (await Notifications.getExactAlarmPermissionsAsync()).granted ? 'granted' : 'inexact';
+}
+
+async function schedule({ id, at, title, body }: Reminder): Promise<void> {
+  // Its minute can arrive while earlier ones are being scheduled, and iOS rejects a past date.
+  if (at.getTime() <= Date.now()) return;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: at,
+      channelId: CHANNEL,
+    },
+  });
 }
 
 export const reminders: Reminders = {
-  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  permission,
 
   async requestPermission() {
-    // Android 13 and later prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: 'Follow-ups',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    return toPermission(await Notifications.requestPermissionsAsync());
+    const before = await permission();
+    if (before === 'refused') await Linking.openSettings();
+    if (before === 'inexact') await Notifications.requestExactAlarmPermissionsAsync();
+    if (before === 'unasked') {
+      // Android 13 and later prompt only once a channel exists.
+      await createChannel();
+      await Notifications.requestPermissionsAsync();
+    }
+    return permission();
   },
 
+  // An id that is scheduled again is replaced, so being stopped halfway loses no reminder.
   async replaceAll(wanted) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    for (const { id, at, title, body } of wanted) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: at,
-          channelId: CHANNEL,
-        },
-      });
+    const ids = new Set(wanted.map(({ id }) => id));
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (!ids.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
     }
+    if (wanted.length > 0) await createChannel();
+    for (const reminder of wanted) await schedule(reminder);
+  },
+
+  onOpened(listener) {
+    function report(response: Notifications.NotificationResponse | null) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.identifier);
+    }
+    // The tap that launched the app came before anything was listening.
+    report(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
   },
 };

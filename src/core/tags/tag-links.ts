@@ -1,6 +1,6 @@
 import { insertMany } from '../db/insert-many';
 import type { Reader, Writer } from '../db/store';
-import { identify, type Owner } from '../timeline/owner';
+import { identify, NO_OWNER, type Owner } from '../timeline/owner';
 import { allTags, ensureTag, type Tag } from './tags';
 
 export function readTagsOf(r: Reader, owner: Owner): Promise<Tag[]> {
@@ -10,7 +10,7 @@ export function readTagsOf(r: Reader, owner: Owner): Promise<Tag[]> {
 
 /** Tags any number of records in one statement. None of the links may exist yet. */
 export function linkTags(w: Writer, links: (Owner & { tagId: string })[]): Promise<void> {
-  const rows = links.map((link) => ({ leadId: null, customerId: null, jobId: null, ...link }));
+  const rows = links.map((link) => ({ ...NO_OWNER, ...link }));
   return insertMany(w.db, 'tagLinks', rows);
 }
 

@@ -20,6 +20,8 @@ export interface Tag {
   color: TagColor;
 }
 
+export const validTag = (input: TagInput) => validate(tagSchema, input);
+
 export const allTags = (r: Reader) =>
   r.db.selectFrom('tags').select(['tags.id', 'label', 'color']).orderBy('labelKey');
 
@@ -42,7 +44,7 @@ async function nextColor(r: Reader): Promise<TagColor> {
 
 /** Adds a tag, or changes the one that `input.id` names. Without a colour it takes the next. */
 export async function saveTag(w: Writer, input: TagInput): Promise<string> {
-  const { label, color = await nextColor(w) } = validate(tagSchema, input);
+  const { label, color = await nextColor(w) } = validTag(input);
   const namesake = await tagCalled(w, label);
   if (namesake && namesake.id !== input.id) refuse('There is already a tag by this name.', 'label');
   const id = input.id ?? w.newId();

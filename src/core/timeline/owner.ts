@@ -6,6 +6,15 @@ export type ContactOwner = { leadId: string } | { customerId: string };
 /** A record that can have tags, files and follow-ups. */
 export type Owner = ContactOwner | { jobId: string };
 
+export type RecordKind = 'lead' | 'customer' | 'job';
+
+export const NO_OWNER: OwnerColumns = { leadId: null, customerId: null, jobId: null };
+
+/** The reverse of `identify`. */
+export function asOwner<Kind extends RecordKind>({ kind, id }: { kind: Kind; id: string }) {
+  return { [`${kind}Id`]: id } as { [Each in Kind]: Record<`${Each}Id`, string> }[Kind];
+}
+
 export function identify(owner: Owner) {
   if ('jobId' in owner) return { kind: 'job', column: 'jobId', id: owner.jobId } as const;
   if ('leadId' in owner) return { kind: 'lead', column: 'leadId', id: owner.leadId } as const;

@@ -57,6 +57,7 @@ export async function createContacts(db: Db): Promise<void> {
   });
   await createIndexes(db, 'customers', {
     ByName: { on: ['archived', 'sortName', 'id'] },
+    Archived: { on: ['archived', 'id'], where: 'archived = 1' },
     ByLead: sparse('leadId'),
     ByTaxRate: sparse('taxRateId'),
     ...duplicateIndexes,

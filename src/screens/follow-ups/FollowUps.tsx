@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router';
+import { listFollowUpsOf } from '../../core/follow-ups/follow-up-list';
+import { saveFollowUp } from '../../core/follow-ups/follow-ups';
+import { offerReminders } from '../../core/follow-ups/reminder-sync';
+import { quickTimes } from '../../core/follow-ups/times';
+import type { Owner } from '../../core/timeline/owner';
+import { useDevice } from '../../hooks/app';
+import { useAction } from '../../hooks/useAction';
+import { usePages } from '../../hooks/useRead';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Card';
+import { Chip } from '../../ui/Choice';
+import { Inline } from '../../ui/layout';
+import { InlineList } from '../../ui/List';
+import { FollowUpRow } from './FollowUpRow';
+
+/** A record's open follow-ups, and one-tap times for setting another. */
+export function FollowUps({ owner }: { owner: Owner }) {
+  const router = useRouter();
+  const device = useDevice();
+  const { run } = useAction();
+  const followUps = usePages(listFollowUpsOf, owner);
+
+  // The time is worked out at the tap, since the screen may have been open for hours.
+  const add = (label: string) =>
+    run(async (store) => {
+      const time = quickTimes(device.now()).find((quick) => quick.label === label);
+      await store.write(saveFollowUp, { owner, ...time?.due });
+      await offerReminders(device);
+    });
+  const pickTime = () => router.push({ pathname: '/follow-up/edit', params: owner });
+
+  return (
+    <Section
+      title="Follow-ups"
+      action={<Button kind="quiet" label="Pick a time" onPress={pickTime} />}
+    >
+      <InlineList
+        pages={followUps}
+        renderRow={(followUp) => <FollowUpRow followUp={followUp} />}
+        empty={<></>}
+      />
+      <Inline wrap>
+        {quickTimes(device.now()).map(({ label }) => (
+          <Chip key={label} label={label} onPress={() => add(label)} />
+        ))}
+      </Inline>
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import { useRouter } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash';
+import { readRecord } from '../../core/records/archive';
+import type { Owner } from '../../core/timeline/owner';
+import { useRead } from '../../hooks/useRead';
+import { Banner } from '../../ui/Banner';
+import { useGoBack } from '../../ui/Screen';
+import { useArchiving } from './useArchiving';
+
+/** The last entries of a record's menu, and the banner to show while it is archived. */
+export function useRecordActions(owner: Owner) {
+  const record = useRead(readRecord, owner);
+  const { archive, restore, remove } = useArchiving();
+  const router = useRouter();
+  const goBack = useGoBack();
+  // The screen behind a customer's may be one of their jobs or leads, which go with them.
+  const leave = 'customerId' in owner ? () => router.dismissTo('/customers') : goBack;
+  const restoring = { label: 'Restore', icon: ArchiveRestore, onPress: () => restore(owner) };
+
+  return {
+    options: [
+      record?.archived
+        ? restoring
+        : { label: 'Archive', icon: Archive, onPress: () => archive(owner) },
+      { label: 'Delete', icon: Trash, destructive: true, onPress: () => remove(owner, leave) },
+    ],
+    banner: record?.archived ? (
+      <Banner
+        tone="warning"
+        message={
+          record.merged
+            ? `This ${record.kind} was merged into another record, which now holds its history.`
+            : `This ${record.kind} is archived, so it is hidden from lists and search.`
+        }
+        action={restoring}
+      />
+    ) : null,
+  };
+}
