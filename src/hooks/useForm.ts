@@ -20,6 +20,8 @@ interface FormOptions<Values, Result> {
 export interface SubmittableForm<Values extends FieldValues> extends Form<Values> {
   submit: () => void;
   pending: boolean;
+  /** Lets the screen be left without a question, once its record is gone. */
+  liftGuard: () => void;
 }
 
 /** A form with a Save button. It saves once, and asks before dropping what was typed. */
@@ -55,5 +57,5 @@ export function useForm<Values extends FieldValues, Result>({
       }),
     );
 
-  return { ...form, submit, pending };
+  return { ...form, submit, pending, liftGuard };
 }

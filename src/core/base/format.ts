@@ -18,12 +18,14 @@ export function formatFor(locale: Locale, currency: string): Format {
 
 function createFormat({ tag, decimalMark }: Locale, currency: string) {
   const decimals = currencyDecimals(currency);
-  const money = new Intl.NumberFormat(tag, {
+  const amounts = new Intl.NumberFormat(tag, {
     style: 'currency',
     currency,
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   });
+  // Fifteen digits survive the division exactly. "|| 0" turns a negative zero into a plain one.
+  const money = (cents: number) => amounts.format(cents / 10 ** decimals || 0);
   const dates = (options: Intl.DateTimeFormatOptions) => {
     let formatter: Intl.DateTimeFormat | undefined;
     return (iso: string) =>
@@ -40,7 +42,9 @@ function createFormat({ tag, decimalMark }: Locale, currency: string) {
     currency,
     decimals,
     decimalMark,
-    money: (cents: number) => money.format(cents / 10 ** decimals || 0),
+    money,
+    /** An account's balance, which reads as credit when it is negative. */
+    balance: (cents: number) => (cents < 0 ? `${money(-cents)} credit` : money(cents)),
     quantity: (milli: number) => shortDecimal(milli, QUANTITY_DECIMALS, decimalMark),
     percent: (ppm: number) => `${shortDecimal(ppm, PERCENT_DECIMALS, decimalMark)}%`,
     /** 3 Jun 2027 */

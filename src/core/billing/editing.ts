@@ -9,6 +9,7 @@ import { readDocument, readDocumentHead } from './documents';
 import { toDraft, type Draft } from './drafts';
 import { readLiveStages } from './figures';
 import { readAddressee } from './sealing';
+import { readSources } from './sources';
 
 /** Names a stored draft or, if there is none by that id yet, says how the new one begins. */
 export interface DraftStart {
@@ -24,19 +25,20 @@ export type DraftToEdit = Awaited<ReturnType<typeof readDraftToEdit>>;
 export async function readDraftToEdit(r: Reader, start: DraftStart) {
   const stored = await r.db
     .selectFrom('documents')
-    .leftJoin('invoiceSources', 'invoiceId', 'id')
-    .select(['status', 'invoiceId as hasSources'])
+    .select('status')
     .where('id', '=', start.id)
     .executeTakeFirst();
   const draft = stored ? toDraft(await readDocument(r, start.id)) : await newDraft(r, start);
+  const sources = await readSources(r, start.id);
   // Billing a quote or jobs, or quoting a lead, settles who the document is for.
-  const isTied = stored?.hasSources ?? draft.sourceQuoteId ?? draft.leadId;
+  const isTied = sources[0] ?? draft.sourceQuoteId ?? draft.leadId;
   if (draft.lines.length === 0)
     draft.lines = [singleLine('', 0, await readStartingRateId(r, draft.customerId))];
   return {
     draft,
     status: stored?.status ?? null,
     deductions: await readLiveStages(r, draft.sourceQuoteId),
+    jobCount: new Set(sources.map((source) => source.jobId)).size,
     tiedTo: isTied ? (await readAddressee(r, draft)).name : null,
     correctsNumber: draft.correctsId && (await readDocumentHead(r, draft.correctsId)).number,
   };

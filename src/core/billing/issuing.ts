@@ -24,9 +24,11 @@ export async function issueDocument(w: Writer, id: string): Promise<void> {
 
   if (document.correctsId) await voidDocument(w, document.correctsId);
   await seal(w, document, profile, { ...dates, terms: termsOf(draft, profile) });
-  await rememberPrices(w, document);
+  const sources = document.type === 'invoice' ? await claimSources(w, document) : [];
+  // The lines of an invoice for several visits carry their dates, and would be no use again.
+  if (sources.length <= 1) await rememberPrices(w, document);
 
-  if (document.type === 'invoice') return claimSources(w, document);
+  if (document.type !== 'quote') return;
   if (document.jobId) await advanceJob(w, document.jobId, 'Quoted');
   if (document.leadId) await advanceLead(w, document.leadId, 'Proposal');
 }

@@ -27,22 +27,35 @@ async function answerQuote(w: Writer, id: string, status: 'Sent' | 'Accepted' | 
 }
 
 /** Accepting numbers a draft, schedules its job, and makes a customer of its lead. */
-export async function acceptQuote(w: Writer, id: string): Promise<void> {
+export async function acceptQuote(
+  w: Writer,
+  id: string,
+  existingCustomerId?: string,
+): Promise<void> {
   const { jobId, leadId, customerId } = await answerQuote(w, id, 'Accepted');
   if (jobId) await advanceJob(w, jobId, 'Scheduled');
-  if (leadId && !customerId) await convertLead(w, leadId);
+  if (leadId && !customerId) await convertLead(w, leadId, existingCustomerId);
 }
 
-export async function saveAndAccept(w: Writer, draft: DraftInput): Promise<string> {
+export async function saveAndAccept(
+  w: Writer,
+  draft: DraftInput,
+  existingCustomerId?: string,
+): Promise<string> {
   const id = await saveDraft(w, draft);
-  await acceptQuote(w, id);
+  await acceptQuote(w, id, existingCustomerId);
   return id;
 }
 
-export async function signQuote(w: Writer, input: SignatureInput & { id: string }): Promise<void> {
+export async function signQuote(
+  w: Writer,
+  id: string,
+  input: SignatureInput,
+  existingCustomerId?: string,
+): Promise<void> {
   const signature = toJson(signedAt(w.now, input));
-  await acceptQuote(w, input.id);
-  await updateDocument(w, input.id, { signature });
+  await acceptQuote(w, id, existingCustomerId);
+  await updateDocument(w, id, { signature });
 }
 
 export async function declineQuote(w: Writer, id: string): Promise<void> {

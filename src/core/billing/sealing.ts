@@ -33,11 +33,12 @@ export async function readAddressee(
   { customerId, leadId }: Addressed,
 ): Promise<Letterhead['to']> {
   const customer = customerId ? await readCustomer(r, customerId) : null;
-  const contact = customer ?? (leadId ? await readLead(r, leadId) : null);
+  const lead = !customer && leadId ? await readLead(r, leadId) : null;
+  const contact = customer ?? lead;
   return {
     name: contact?.name ?? '',
     company: contact?.company ?? null,
-    address: customer?.billingAddress ?? null,
+    address: customer?.billingAddress ?? lead?.address ?? null,
     phone: contact?.phone ?? null,
     email: contact?.email ?? null,
     taxId: customer?.taxId ?? null,

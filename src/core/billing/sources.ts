@@ -60,10 +60,10 @@ export async function checkUnbilled(r: Reader, source: Source): Promise<void> {
 export async function claimSources(
   w: Writer,
   invoice: Pick<DocumentHead, 'id' | 'jobId' | 'sourceQuoteId'>,
-): Promise<void> {
+): Promise<Source[]> {
   const sources = await readSources(w, invoice.id);
   if (sources.length === 0) {
-    if (!invoice.jobId && !invoice.sourceQuoteId) return;
+    if (!invoice.jobId && !invoice.sourceQuoteId) return [];
     sources.push({ jobId: invoice.jobId, quoteId: invoice.sourceQuoteId });
     await addSources(w, invoice.id, sources);
   }
@@ -74,6 +74,7 @@ export async function claimSources(
     .where('invoiceId', '=', invoice.id)
     .execute();
   for (const { jobId } of sources) await refreshJobBilled(w, jobId);
+  return sources;
 }
 
 export async function releaseSources(w: Writer, invoiceId: string): Promise<void> {

@@ -99,6 +99,11 @@ function Editor({ editing }: { editing: DraftToEdit }) {
       {editing.correctsNumber ? (
         <Banner message={`Issuing this voids ${editing.correctsNumber}.`} />
       ) : null}
+      {editing.jobCount > 1 && (
+        <Banner
+          message={`Issuing this marks ${editing.jobCount} jobs as invoiced, whichever lines you keep.`}
+        />
+      )}
       <DraftFields form={form} editing={editing} />
     </Screen>
   );

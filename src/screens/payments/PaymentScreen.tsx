@@ -1,59 +1,38 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import { deletePayment, readPayment } from '../../core/billing/payments';
 import { METHOD_LABELS } from '../../core/billing/wording';
 import { useFormat } from '../../hooks/app';
-import { useAction } from '../../hooks/useAction';
 import { useRead } from '../../hooks/useRead';
 import { Button } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
-import { useDialog } from '../../ui/Dialog';
 import { Stack } from '../../ui/layout';
 import { Row } from '../../ui/Row';
-import { Screen, useGoBack } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { DocumentRow } from '../documents/DocumentRow';
-import { MenuButton } from '../shared/MenuButton';
+import { DeleteButton } from '../shared/DeleteButton';
 import { useOpenReceipt } from './useOpenReceipt';
 
 export function PaymentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const router = useRouter();
-  const goBack = useGoBack();
   const format = useFormat();
-  const dialog = useDialog();
   const openReceipt = useOpenReceipt();
-  const { run } = useAction();
   const payment = useRead(readPayment, id);
   if (!payment) return <Screen title="Payment" />;
 
   const { receipt } = payment;
-  const confirmDelete = () =>
-    run(async (store) => {
-      const message = `${format.money(payment.amountCents)} will be owed again${receipt ? `, and receipt ${receipt.number} will be void` : ''}.`;
-      if (
-        !(await dialog.confirm({
-          title: 'Delete this payment?',
-          message,
-          action: 'Delete payment',
-          destructive: true,
-        }))
-      )
-        return;
-      await store.write(deletePayment, id);
-      goBack();
-    });
+  const consequence = `${format.money(payment.amountCents)} will be owed again${receipt ? `, and receipt ${receipt.number} will be void` : ''}.`;
 
   return (
     <Screen
       title="Payment"
       actions={
-        <MenuButton
-          title="Payment"
-          options={[
-            { label: 'Delete payment', icon: Trash, destructive: true, onPress: confirmDelete },
-          ]}
+        <DeleteButton
+          what="payment"
+          message={consequence}
+          onDelete={(store) => store.write(deletePayment, id)}
         />
       }
       footer={

@@ -1,0 +1,1 @@
+export { ChasingScreen as default } from '../screens/chasing/ChasingScreen';

@@ -1,0 +1,1 @@
+export { ChaseScreen as default } from '../../screens/chasing/ChaseScreen';

@@ -1,0 +1,1 @@
+export { SignQuoteScreen as default } from '../../screens/documents/SignQuoteScreen';

@@ -1,0 +1,1 @@
+export { LumpSumScreen as default } from '../../screens/payments/LumpSumScreen';

@@ -1,0 +1,1 @@
+export { PriceItemScreen as default } from '../../screens/prices/PriceItemScreen';

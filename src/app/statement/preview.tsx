@@ -1,0 +1,1 @@
+export { StatementPreviewScreen as default } from '../../screens/statements/StatementPreviewScreen';

@@ -1,0 +1,111 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { attempt, Refusal } from '../../core/base/refusal';
+import {
+  creditFigures,
+  issueCreditNote,
+  readCreditable,
+  type Creditable,
+  type CreditInput,
+} from '../../core/billing/credit-notes';
+import { documentName } from '../../core/billing/wording';
+import { useFormat } from '../../hooks/app';
+import { useForm } from '../../hooks/useForm';
+import type { Form } from '../../hooks/useFormValues';
+import { useRead } from '../../hooks/useRead';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
+import { Stack } from '../../ui/layout';
+import { Checkbox } from '../../ui/Toggle';
+import { FormNumber, FormText } from '../shared/form/fields';
+import { FormScreen } from '../shared/form/FormScreen';
+import { Totals } from './Totals';
+
+export function CreditScreen() {
+  const creditable = useRead(readCreditable, useLocalSearchParams<{ id: string }>().id);
+  return creditable && <CreditForm creditable={creditable} />;
+}
+
+function CreditForm({ creditable }: { creditable: Creditable }) {
+  const { invoice, lines } = creditable;
+  const router = useRouter();
+  const format = useFormat();
+  const initial: CreditInput = { invoiceId: invoice.id, lineCents: lines.map(() => 0), notes: '' };
+  const form = useForm({
+    initial,
+    save: (store, credit) => store.write(issueCreditNote, credit),
+    onSaved: (id) => router.replace(`/document/${id}`),
+  });
+  const [ticked, setTicked] = useState<Record<number, boolean>>({});
+
+  function tick(position: number, on: boolean) {
+    setTicked((before) => ({ ...before, [position]: on }));
+    form.setValue(`lineCents.${position}`, on ? (lines[position]?.leftCents ?? 0) : 0, {
+      shouldDirty: true,
+    });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title="Credit note"
+      subtitle={documentName(invoice)}
+      submitLabel="Issue credit note"
+    >
+      <Section
+        title="What to credit"
+        action={
+          <Button
+            kind="quiet"
+            label="Everything"
+            onPress={() => lines.forEach((_, position) => tick(position, true))}
+          />
+        }
+      >
+        <Card>
+          {lines.map(
+            ({ line, leftCents }, position) =>
+              leftCents > 0 && (
+                <Stack key={position} gap="sm">
+                  <Checkbox
+                    label={line.description}
+                    hint={`Up to ${format.money(leftCents)}`}
+                    value={ticked[position] ?? false}
+                    onChange={(on) => tick(position, on)}
+                  />
+                  {ticked[position] && (
+                    <FormNumber
+                      form={form}
+                      name={`lineCents.${position}`}
+                      label="Amount to credit"
+                      unit="money"
+                      empty={0}
+                    />
+                  )}
+                </Stack>
+              ),
+          )}
+        </Card>
+      </Section>
+      <CreditTotals form={form} creditable={creditable} />
+      <FormText
+        form={form}
+        name="notes"
+        label="Reason"
+        kind="paragraph"
+        hint="Your customer sees this."
+      />
+    </FormScreen>
+  );
+}
+
+function CreditTotals({ form, creditable }: { form: Form<CreditInput>; creditable: Creditable }) {
+  const format = useFormat();
+  const amounts = useWatch({ control: form.control, name: 'lineCents' });
+  const figures =
+    amounts.every((cents) => cents >= 0) &&
+    attempt(() => creditFigures(creditable, amounts, format));
+  if (!figures || figures instanceof Refusal) return null;
+  return <Totals figures={{ ...figures, pricesIncludeTax: creditable.invoice.pricesIncludeTax }} />;
+}

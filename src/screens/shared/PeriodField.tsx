@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { usualPeriods, type Period } from '../../core/base/periods';
+import { useBusiness } from '../../hooks/app';
+import { useDialog } from '../../ui/Dialog';
+import { PickerField } from '../../ui/Field';
+import { Inline, Stack } from '../../ui/layout';
+import { DateField } from './form/DateField';
+
+const OTHER = 'Other dates';
+
+export function PeriodField({
+  value,
+  onChange,
+}: {
+  value: Period;
+  onChange: (period: Period) => void;
+}) {
+  const { today, format } = useBusiness();
+  const dialog = useDialog();
+  const { from, to } = value;
+  const options = Object.entries(usualPeriods(today)).map(([label, period]) => ({ label, period }));
+  const [name, setName] = useState(
+    options.findLast(({ period }) => period.from === from && period.to === to)?.label ?? OTHER,
+  );
+
+  async function choose() {
+    const chosen = await dialog.choose({
+      title: 'Period',
+      options: [...options, { label: OTHER, period: value }],
+    });
+    if (!chosen) return;
+    setName(chosen.label);
+    onChange(chosen.period);
+  }
+
+  // Moving one end past the other takes the other along.
+  return (
+    <Stack gap="sm">
+      <PickerField
+        label="Period"
+        value={name}
+        hint={name === OTHER ? undefined : `${format.date(from)} to ${format.date(to)}`}
+        onPress={() => void choose()}
+      />
+      {name === OTHER && (
+        <Inline gap="md" align="flex-start">
+          <Stack fill>
+            <DateField
+              label="From"
+              value={from}
+              onChange={(date) => date && onChange({ from: date, to: date > to ? date : to })}
+            />
+          </Stack>
+          <Stack fill>
+            <DateField
+              label="To"
+              value={to}
+              onChange={(date) => date && onChange({ from: date < from ? date : from, to: date })}
+            />
+          </Stack>
+        </Inline>
+      )}
+    </Stack>
+  );
+}
