@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { recordingMonitor, type MonitorCall } from '../dev/stand-ins/monitor';
 import type { Device, Locale } from '../src/core/base/device';
 import { idleImages, idlePickers, idleReminders } from './idle-services';
 import { nodeDatabase } from './node-database';
 import { nodeFiles } from './node-files';
+import { nodeZip } from './node-zip';
 
 /** Tests run at this local time unless they move the clock. */
 export const TEST_NOW = '2027-03-10T09:00:00';
@@ -28,6 +30,7 @@ export interface NodeDeviceOptions {
 
 export type NodeDevice = Device & {
   folder: string;
+  monitorCalls: MonitorCall[];
   /** Takes a local time, such as `2027-03-10T19:00`. */
   setClock: (localTime: string) => void;
 };
@@ -39,9 +42,12 @@ export function nodeDevice(options: NodeDeviceOptions = {}): NodeDevice {
     databasePath = ':memory:',
   } = options;
   let now = options.now ?? TEST_NOW;
+  const monitorCalls: MonitorCall[] = [];
   return {
-    database: nodeDatabase(databasePath),
+    database: nodeDatabase(databasePath, folder),
     files: nodeFiles(folder),
+    zip: nodeZip(folder),
+    monitor: recordingMonitor(monitorCalls),
     pickers: idlePickers(),
     images: idleImages(),
     printer: { toPdf: async () => undefined, print: async () => undefined },
@@ -52,6 +58,7 @@ export function nodeDevice(options: NodeDeviceOptions = {}): NodeDevice {
     now: () => new Date(now),
     randomUuid: randomUUID,
     folder,
+    monitorCalls,
     setClock: (localTime) => void (now = localTime),
   };
 }

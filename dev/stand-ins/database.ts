@@ -7,6 +7,7 @@ import {
 import { refuse } from '../../src/core/base/refusal';
 import type { Database } from '../../src/core/base/services/database';
 import { toConnection } from '../../src/phone/connection';
+import { files, writeBlob } from './files';
 import { fetchStartingBook } from './starting-book';
 
 let holdsLock = false;
@@ -31,11 +32,43 @@ async function fillIfNew(db: SQLiteDatabase): Promise<void> {
   await source.closeAsync();
 }
 
+let live: SQLiteDatabase;
+
+/** The one connection may be in the middle of a write, which a copy must not include. */
+async function serializeCommitted(): Promise<Uint8Array> {
+  for (;;) {
+    const [isWriting, image] = await Promise.all([
+      live.isInTransactionAsync(),
+      live.serializeAsync(),
+    ]);
+    if (!isWriting) return image;
+  }
+}
+
+const FIRST_NAME = 'book.db';
+const liveName = () => localStorage.getItem('database') ?? FIRST_NAME;
+
+/** The browser's SQLite has room for few files, so copies are images that open in memory. */
 export const database: Database = {
   async open() {
     await claimTab();
-    const db = await openDatabaseAsync('book.db');
-    await fillIfNew(db);
-    return toConnection(db);
+    live = await openDatabaseAsync(liveName());
+    if (liveName() === FIRST_NAME) await fillIfNew(live);
+    return toConnection(live);
+  },
+  async saveCopy(path) {
+    await writeBlob(path, new Blob([(await serializeCommitted()) as Uint8Array<ArrayBuffer>]));
+  },
+  async openCopy(path) {
+    const copy = await deserializeDatabaseAsync(await files.readBytes(path));
+    return {
+      ...toConnection(copy),
+      makeLive: () => backupDatabaseAsync({ sourceDatabase: copy, destDatabase: live }),
+    };
+  },
+  // Its files cannot be moved, so this one stays where it is and the next takes another name.
+  async setAside(folder) {
+    await files.writeText(`${folder}/where.txt`, `Kept in this browser's storage as ${liveName()}`);
+    localStorage.setItem('database', `book-${Date.now()}.db`);
   },
 };

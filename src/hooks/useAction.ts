@@ -1,12 +1,17 @@
 import { useRef, useState } from 'react';
+import { DAMAGED_RECORDS, isDamagedDatabase, isDiskFull } from '../core/base/faults';
 import { Refusal } from '../core/base/refusal';
 import type { Store } from '../core/db/store';
 import { useDialog } from '../ui/Dialog';
 import { useStore } from './app';
+import { useMonitoring } from './monitoring';
 
 export type Action = (store: Store) => Promise<unknown>;
 
-const isDiskFull = (error: unknown) => /disk is full|no space|ENOSPC/i.test(String(error));
+function causeOf(error: unknown): string {
+  if (isDiskFull(error)) return 'The phone’s storage is full.';
+  return isDamagedDatabase(error) ? DAMAGED_RECORDS : 'Something went wrong.';
+}
 
 /**
  * Runs what a tap sets off. Further taps are ignored until it ends, a refusal is explained, and an
@@ -15,6 +20,7 @@ const isDiskFull = (error: unknown) => /disk is full|no space|ENOSPC/i.test(Stri
 export function useAction() {
   const store = useStore();
   const dialog = useDialog();
+  const { report, usedFeature } = useMonitoring();
   const running = useRef(false);
   const [pending, setPending] = useState(false);
 
@@ -23,10 +29,12 @@ export function useAction() {
     const stopWatching = store.onCommit(() => (outcome.saved = true));
     try {
       await action(store);
+      if (outcome.saved) usedFeature('save');
     } catch (error) {
       if (error instanceof Refusal)
         return await dialog.tell({ title: 'That can’t be done', message: error.message });
-      const cause = isDiskFull(error) ? 'The phone’s storage is full.' : 'Something went wrong.';
+      report(error);
+      const cause = causeOf(error);
       if (outcome.saved) {
         return await dialog.tell({
           title: 'That didn’t finish',

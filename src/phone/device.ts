@@ -5,19 +5,23 @@ import { files } from './files';
 import { images } from './images';
 import { openLink } from './links';
 import { readLocale } from './locale';
+import { sentryMonitor } from './monitor';
 import { PageView } from './PageView';
 import { pickers } from './pickers';
 import { printer } from './printer';
 import { reminders } from './reminders';
 import { share } from './sharing';
+import { zip } from './zip';
 
 export const phoneDevice: AppDevice = {
   database,
   files,
+  zip,
   pickers,
   images,
   printer,
   reminders,
+  monitor: sentryMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
   PageView,
   share,
   openLink,

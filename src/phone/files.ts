@@ -8,6 +8,10 @@ const rootOf = (path: string) =>
 export const fileAt = (path: string) => new File(rootOf(path), path);
 export const folderAt = (path: string) => new Directory(rootOf(path), path);
 
+/** SQLite and the zip library take a plain path, and do not decode a URI. */
+export const systemPath = ({ uri }: File | Directory) =>
+  decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
 /** The file for a path, with its folder made ready for writing. */
 export function newFileAt(path: string): File {
   const file = fileAt(path);

@@ -7,12 +7,16 @@ import { inTransaction } from './transaction';
 export type Migration = (db: Db) => Promise<void>;
 
 /** A database's version is how many of these it has had. A released one never changes. */
-const MIGRATIONS: Migration[] = [createFirstSchema];
+export const MIGRATIONS: Migration[] = [createFirstSchema];
+
+export async function readVersion(db: Db): Promise<number> {
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
+  return rows[0]?.user_version ?? 0;
+}
 
 // Kysely's own migrator holds a dynamic import that Hermes cannot compile.
-export async function migrate(root: Db, migrations = MIGRATIONS): Promise<void> {
-  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(root);
-  let version = rows[0]?.user_version ?? 0;
+export async function migrate(root: Db, migrations: Migration[]): Promise<void> {
+  let version = await readVersion(root);
   if (version > migrations.length) {
     refuse('These records were saved by a newer version of the app. Update the app to open them.');
   }

@@ -1,11 +1,11 @@
-import { CompiledQuery, Kysely } from 'kysely';
-import { GenericSqliteDialect } from 'kysely-generic-sqlite';
 import { localDate, type CalendarDate, type Timestamp } from '../base/calendar';
 import type { Device, Locale } from '../base/device';
 import { createIdSource } from '../base/ids';
-import type { Connection } from '../base/services/database';
-import { migrate } from './migrate';
+import type { Connection, Copy } from '../base/services/database';
+import { connect } from './connect';
+import { migrate, MIGRATIONS, readVersion } from './migrate';
 import type { Db } from './schema';
+import { setDatabaseAside, takeSnapshot } from './snapshots';
 import { inTransaction } from './transaction';
 
 export interface Reader {
@@ -34,6 +34,8 @@ export interface Store {
     command: Command<Args, Result>,
     ...args: Args
   ) => Promise<Result>;
+  /** Swaps in another book's records, as one commit. `setAside` keeps a damaged database first. */
+  replaceWith: (copy: Copy, options: { setAside: boolean }) => Promise<void>;
   onCommit: (listener: () => void) => () => void;
   newId: () => string;
   close: () => Promise<void>;
@@ -41,29 +43,41 @@ export interface Store {
 
 const PRAGMAS = ['foreign_keys = ON', 'journal_mode = WAL', 'synchronous = FULL'];
 
-function connect(connection: Connection): Db {
-  const dialect = new GenericSqliteDialect(() => ({
-    db: connection,
-    close: connection.close,
-    query: async (_isSelect, sql, parameters = []) => {
-      const { rows, changes } = await connection.query(sql, parameters);
-      return { rows, numAffectedRows: BigInt(changes) };
-    },
-  }));
-  return new Kysely({ dialect });
+const MARK_CHANGED = 'update backupStatus set changedSince = ? where changedSince is null';
+
+async function configure(connection: Connection): Promise<void> {
+  for (const pragma of PRAGMAS) await connection.query(`PRAGMA ${pragma}`, []);
 }
 
-export async function openStore(device: Device): Promise<Store> {
-  const root = connect(await device.database.open());
+export async function openStore(device: Device, migrations = MIGRATIONS): Promise<Store> {
+  let connection = await device.database.open();
+  const root = connect({
+    query: (sql, parameters) => connection.query(sql, parameters),
+    close: () => connection.close(),
+  });
   try {
-    for (const pragma of PRAGMAS) await root.executeQuery(CompiledQuery.raw(`PRAGMA ${pragma}`));
-    await migrate(root);
+    await configure(connection);
+    const version = await readVersion(root);
+    if (version > 0 && version < migrations.length) await takeSnapshot(device, 'migration');
+    await migrate(root, migrations);
   } catch (error) {
-    await root.destroy();
+    await connection.close();
     throw error;
   }
 
+  async function startAfresh() {
+    await connection.close();
+    try {
+      await setDatabaseAside(device);
+    } finally {
+      connection = await device.database.open();
+      await configure(connection);
+      await migrate(connect(connection), migrations);
+    }
+  }
+
   const listeners = new Set<() => void>();
+  const announceCommit = () => listeners.forEach((listener) => listener());
   const newId = createIdSource(device.now, device.randomUuid);
   const reader = (db: Db): Reader => ({
     db,
@@ -74,11 +88,20 @@ export async function openStore(device: Device): Promise<Store> {
   return {
     read: (read, ...args) => root.connection().execute((db) => read(reader(db), ...args)),
     async write(command, ...args) {
-      const result = await inTransaction(root, (db) =>
-        command({ ...reader(db), now: device.now().toISOString(), newId }, ...args),
-      );
-      for (const listener of listeners) listener();
+      const result = await inTransaction(root, async (db) => {
+        const now = device.now().toISOString();
+        await connection.query(MARK_CHANGED, [now]);
+        return command({ ...reader(db), now, newId }, ...args);
+      });
+      announceCommit();
       return result;
+    },
+    async replaceWith(copy, { setAside }) {
+      await root.connection().execute(async () => {
+        if (setAside) await startAfresh();
+        await copy.makeLive();
+      });
+      announceCommit();
     },
     onCommit(listener) {
       listeners.add(listener);

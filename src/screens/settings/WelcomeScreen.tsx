@@ -1,3 +1,6 @@
+import { useRouter } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useState } from 'react';
 import {
   readBusinessSettings,
   saveBusinessSettings,
@@ -5,8 +8,12 @@ import {
 } from '../../core/settings/business';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
+import { useSpares } from '../../hooks/useSpares';
+import { Button } from '../../ui/Button';
 import { Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { RecoveryScreen } from '../backup/RecoveryScreen';
+import { UsageSwitch } from '../privacy/UsageSwitch';
 import { FormNumber } from '../shared/form/fields';
 import { FormScreen, More } from '../shared/form/FormScreen';
 import { CurrencyField } from './CurrencyField';
@@ -14,10 +21,18 @@ import { NameFields, NumberingFields, PaymentFields, RegistrationFields } from '
 
 export function WelcomeScreen() {
   const defaults = useRead(readBusinessSettings);
-  return defaults && <WelcomeForm initial={defaults} />;
+  const spares = useSpares();
+  const [startsEmpty, setStartsEmpty] = useState(false);
+  if (!defaults || !spares) return null;
+  const [newest] = spares.snapshots;
+  if ((newest || spares.setAside.length > 0) && !startsEmpty) {
+    return <RecoveryScreen newest={newest} onStartEmpty={() => setStartsEmpty(true)} />;
+  }
+  return <WelcomeForm initial={defaults} />;
 }
 
 function WelcomeForm({ initial }: { initial: BusinessSettings }) {
+  const router = useRouter();
   const form = useForm({
     initial,
     save: (store, settings) => store.write(saveBusinessSettings, settings),
@@ -50,6 +65,12 @@ function WelcomeForm({ initial }: { initial: BusinessSettings }) {
         <PaymentFields form={form} />
         <NumberingFields form={form} />
       </More>
+      <UsageSwitch />
+      <Button
+        icon={ArchiveRestore}
+        label="Restore from a backup"
+        onPress={() => router.push('/settings/restore')}
+      />
     </FormScreen>
   );
 }

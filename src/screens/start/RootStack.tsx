@@ -1,11 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../hooks/app';
+import { useUsageTracking } from '../../hooks/monitoring';
 import { Screen } from '../../ui/Screen';
 import { useColors } from '../../ui/theme';
 import { Boundary, Failure, type FailureProps } from './Boundary';
 
-function FailedScreen(props: FailureProps) {
+function failedScreen(props: FailureProps) {
   return (
     <Screen title="Not available" scroll={false}>
       <Failure {...props} />
@@ -15,10 +16,11 @@ function FailedScreen(props: FailureProps) {
 
 /** A screen that fails takes only itself down, and keeps its way back. */
 export function guardScreen({ children }: { children: ReactElement }) {
-  return <Boundary Fallback={FailedScreen}>{children}</Boundary>;
+  return <Boundary fallback={failedScreen}>{children}</Boundary>;
 }
 
 export function RootStack() {
+  useUsageTracking();
   const isSetUp = useBusiness().profile.id !== null;
   const contentStyle = { backgroundColor: useColors().ground };
   return (

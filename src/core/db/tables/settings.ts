@@ -1,3 +1,4 @@
+import type { Timestamp } from '../../base/calendar';
 import type { Paper } from '../../base/services/printer';
 import type { Flag, Json } from '../columns';
 import type { DocumentType } from './billing';
@@ -39,4 +40,6 @@ export interface SettingsTables {
   /** A rate's parts never change. Editing one retires it and names its replacement. */
   taxRates: { id: string; parts: Json<TaxPart[]>; retired: Flag; replacedById: string | null };
   counters: { type: DocumentType; prefix: string; next: number; lastUsed: number };
+  /** One row. `changedSince` is the first write that no backup holds. */
+  backupStatus: { lastBackupAt: Timestamp | null; changedSince: Timestamp | null };
 }

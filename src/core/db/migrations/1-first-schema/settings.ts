@@ -45,4 +45,10 @@ export async function createSettings(db: Db): Promise<void> {
       { type: 'creditNote', prefix: 'CN-', next: 1, lastUsed: 0 },
     ])
     .execute();
+
+  await createTable(db, 'backupStatus', {
+    lastBackupAt: optional(text),
+    changedSince: optional(text),
+  });
+  await db.insertInto('backupStatus').defaultValues().execute();
 }
