@@ -74,7 +74,7 @@ export async function readCampaign(r: Reader, id: string) {
   return found(await withResults(r).where('campaigns.id', '=', id).executeTakeFirst(), 'campaign');
 }
 
-/** The whole percentage of a campaign's leads that were won, or null before it has any. */
-export function winRate({ leadCount, wonCount }: CampaignResults): number | null {
-  return leadCount ? Math.round((100 * wonCount) / leadCount) : null;
+/** The whole percentage of a campaign's leads that were won. */
+export function winRate({ leadCount, wonCount }: CampaignResults): number {
+  return leadCount && Math.round((100 * wonCount) / leadCount);
 }

@@ -1,10 +1,18 @@
 import { refuse } from '../base/refusal';
-import type { Writer } from '../db/store';
+import type { Reader, Writer } from '../db/store';
 import { copyTags } from '../tags/tag-links';
 import { reassignHistory } from '../timeline/owner';
 import { logActivity } from '../timeline/timeline';
 import { readCustomer, saveCustomer } from './customers';
+import { findDuplicates } from './duplicates';
 import { moveLead, readLead } from './leads';
+
+/** The customers that a lead could be linked to in place of a new one. */
+export async function findCustomersLike(r: Reader, leadId: string) {
+  const lead = await readLead(r, leadId);
+  const matches = lead.customerId ? [] : await findDuplicates(r, lead);
+  return matches.filter(({ kind }) => kind === 'customer');
+}
 
 /**
  * Makes a customer of a lead, or links it to an existing one and fills that one's blanks, and locks

@@ -63,6 +63,11 @@ export async function findDuplicates(r: Reader, contact: Comparable & { id?: str
   );
 }
 
+export async function findDuplicatesOfSaved(r: Reader, id: string): Promise<Duplicate[]> {
+  const [contact] = await selectCandidates(r, sql`id = ${id}`);
+  return contact ? findDuplicates(r, contact) : [];
+}
+
 /** The duplicates of each of many contacts that are not saved yet, from one query. */
 export async function findDuplicatesOfEach(r: Reader, contacts: readonly DuplicateKeys[]) {
   const columns = MATCH_FIELDS.map((field) => `${field}Key` as const);

@@ -1,16 +1,7 @@
-import { toFlag } from '../db/columns';
 import type { Writer } from '../db/store';
 import { removeFromIndex } from '../search/word-index';
 
-/** What archiving, merging and deleting do to jobs. `records` decides when. */
-
-export async function setJobArchived(w: Writer, id: string, archived: boolean): Promise<void> {
-  await w.db
-    .updateTable('jobs')
-    .set({ archived: toFlag(archived), updatedAt: w.now })
-    .where('id', '=', id)
-    .execute();
-}
+/** What merging and deleting do to jobs. `records` decides when. */
 
 export async function moveJobs(w: Writer, fromId: string, customerId: string): Promise<void> {
   await w.db.updateTable('jobs').set({ customerId }).where('customerId', '=', fromId).execute();

@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { found } from '../base/refusal';
 import { readCustomerBalance } from '../billing/document-list';
 import { setContactArchived } from '../contacts/upkeep';
-import type { Flag } from '../db/columns';
+import { toFlag, type Flag } from '../db/columns';
 import { page } from '../db/paging';
 import type { Reader, Writer } from '../db/store';
-import { setJobArchived } from '../jobs/upkeep';
+import { isOpen, readJobHead, updateJob } from '../jobs/job-rows';
 import { identify, type Owner, type RecordKind } from '../timeline/owner';
 
 export interface RecordHead {
@@ -41,12 +41,25 @@ export function listArchived(r: Reader, kind: RecordKind, after?: object): Promi
 export async function setArchived(w: Writer, owner: Owner, archived: boolean): Promise<void> {
   const { kind, id, ...record } = await readRecord(w, owner);
   if (Boolean(record.archived) === archived) return;
-  if (kind === 'job') await setJobArchived(w, id, archived);
+  if (kind === 'job') await updateJob(w, id, { archived: toFlag(archived) });
   else await setContactArchived(w, { kind, id }, archived);
 }
 
-/** What the owner should hear before archiving a customer. */
-export async function readLooseEnds(r: Reader, customerId: string) {
+interface LooseEnds {
+  owedCents?: number;
+  openJobs?: number;
+  /** The job is the coming visit of a series, which cannot go on without it. */
+  holdsSeries?: boolean;
+}
+
+/** What the user should hear before a record is archived or deleted. */
+export async function readLooseEnds(r: Reader, owner: Owner): Promise<LooseEnds> {
+  if ('leadId' in owner) return {};
+  if ('jobId' in owner) {
+    const job = await readJobHead(r, owner.jobId);
+    return { holdsSeries: job.plan !== null && isOpen(job) };
+  }
+  const { customerId } = owner;
   const { owedCents } = await readCustomerBalance(r, customerId);
   const { openJobs } = await r.db
     .selectFrom('jobs')

@@ -3,6 +3,7 @@ import { refuse } from '../base/refusal';
 import { removeCustomer, removeLead } from '../contacts/upkeep';
 import type { Schema } from '../db/schema';
 import type { Reader, Writer } from '../db/store';
+import { hasDocuments } from '../jobs/job-rows';
 import { removeJobs } from '../jobs/upkeep';
 import { identify, type Owner } from '../timeline/owner';
 import { readRecord } from './archive';
@@ -13,17 +14,20 @@ async function count(r: Reader, table: keyof Schema, condition: RawBuilder<unkno
   return (await query.execute(r.db)).rows[0]?.count ?? 0;
 }
 
+/** Rows of this job, or of any job of this customer. */
+const underJobsOf = (id: string) =>
+  sql`jobId in (select id from jobs where id = ${id} or customerId = ${id})`;
+
 /** Why a record cannot be deleted, or null when it can. */
 async function findObstacle(r: Reader, owner: Owner): Promise<string | null> {
   const { kind, column, id } = identify(owner);
   const own = sql`${sql.ref(column)} = ${id}`;
-  if (
-    (await count(r, 'documents', own)) ||
-    (kind === 'job' && (await count(r, 'invoiceSources', own)))
-  ) {
-    return `This ${kind} has documents, so it cannot be deleted. It can be archived.`;
-  }
-  return null;
+  const because = (what: string) =>
+    `This ${kind} has ${what}, so it cannot be deleted. It can be archived.`;
+  if (await (kind === 'job' ? hasDocuments(r, id) : count(r, 'documents', own)))
+    return because('documents');
+  const signed = sql`${underJobsOf(id)} and signature is not null`;
+  return (await count(r, 'workReports', signed)) ? because('a signed report') : null;
 }
 
 /** How many of each thing would go with a record, by the thing's name. */
@@ -33,11 +37,12 @@ async function countContents(r: Reader, owner: Owner): Promise<Record<string, nu
   const going = {
     job: sql`jobId = ${id}`,
     lead: sql`leadId = ${id} and +customerId is null`,
-    customer: sql`${ofCustomer} or jobId in (select id from jobs where ${ofCustomer})`,
+    customer: sql`${ofCustomer} or ${underJobsOf(id)}`,
   }[kind];
   return {
     job: await count(r, 'jobs', ofCustomer),
     lead: await count(r, 'leads', ofCustomer),
+    report: await count(r, 'workReports', underJobsOf(id)),
     'follow-up': await count(r, 'followUps', going),
     attachment: await count(r, 'attachments', going),
     // A job's entries stay on its customer's timeline.

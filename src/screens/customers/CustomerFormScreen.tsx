@@ -1,9 +1,17 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { readCustomer, saveCustomer, type CustomerInput } from '../../core/contacts/customers';
+import { validate } from '../../core/base/validation';
+import {
+  customerSchema,
+  readCustomer,
+  saveCustomer,
+  type CustomerInput,
+} from '../../core/contacts/customers';
 import { rateLabel } from '../../core/settings/tax-rates';
 import { useBusiness } from '../../hooks/app';
-import { useForm } from '../../hooks/useForm';
+import { STAY, useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
+import { FromContactsButton } from '../records/FromContactsButton';
+import { useDuplicateWarning } from '../records/useDuplicateWarning';
 import { FormChoice, FormText } from '../shared/form/fields';
 import { FormScreen, More } from '../shared/form/FormScreen';
 
@@ -31,17 +39,25 @@ function StoredCustomerForm({ id }: { id: string }) {
 function CustomerForm({ initial }: { initial: CustomerInput }) {
   const router = useRouter();
   const { profile, rates, format } = useBusiness();
+  const maySave = useDuplicateWarning();
   const form = useForm({
     initial,
-    save: (store, customer) => store.write(saveCustomer, customer),
-    onSaved: initial.id ? undefined : (id) => router.replace(`/customer/${id}`),
+    async save(store, customer) {
+      validate(customerSchema, customer);
+      return (await maySave(store, customer, initial)) ? store.write(saveCustomer, customer) : STAY;
+    },
+    onSaved: initial.id ? undefined : (id: string) => router.replace(`/customer/${id}`),
   });
   const rateOptions = rates
     .filter((rate) => !rate.retired)
     .map((rate) => ({ value: rate.id, label: rateLabel(rate, format) }));
 
   return (
-    <FormScreen form={form} title={initial.id ? 'Edit customer' : 'New customer'}>
+    <FormScreen
+      form={form}
+      title={initial.id ? 'Edit customer' : 'New customer'}
+      actions={<FromContactsButton form={form} addressField="billingAddress" />}
+    >
       <FormText form={form} name="name" label="Name" kind="name" autoFocus={!initial.id} />
       <FormText form={form} name="phone" label="Phone" kind="phone" />
       <FormText form={form} name="email" label="Email" kind="email" />

@@ -1,11 +1,13 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import FileText from 'lucide-react-native/icons/file-text';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { readCustomer } from '../../core/contacts/customers';
+import { readTagsOf } from '../../core/tags/tag-links';
 import { useRead } from '../../hooks/useRead';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,20 +15,28 @@ import { Segments } from '../../ui/Choice';
 import { useDialog } from '../../ui/Dialog';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { Attachments } from '../attachments/Attachments';
 import { ContactDocuments } from '../documents/ContactDocuments';
 import { useStartDocument } from '../documents/useStartDocument';
+import { FollowUps } from '../follow-ups/FollowUps';
 import { CustomerJobs } from '../jobs/CustomerJobs';
 import { CustomerAccount, useAccountOptions } from '../payments/CustomerAccount';
 import { CustomerPayments } from '../payments/CustomerPayments';
+import { mergePath } from '../records/record-routes';
+import { useRecordActions } from '../records/useRecordActions';
 import { ContactShortcuts } from '../shared/ContactShortcuts';
 import { MenuButton } from '../shared/MenuButton';
 import { Timeline } from '../shared/Timeline';
+import { TagBadges } from '../tags/TagBadges';
+import { Tags } from '../tags/Tags';
 
 const TABS = {
   Timeline: (customerId: string) => <Timeline owner={{ customerId }} />,
   Jobs: (customerId: string) => <CustomerJobs customerId={customerId} />,
   Documents: (customerId: string) => <ContactDocuments owner={{ customerId }} />,
   Payments: (customerId: string) => <CustomerPayments customerId={customerId} />,
+  Attachments: (customerId: string) => <Attachments owner={{ customerId }} />,
+  Tags: (customerId: string) => <Tags owner={{ customerId }} />,
 };
 type Tab = keyof typeof TABS;
 const TAB_OPTIONS = (Object.keys(TABS) as Tab[]).map((value) => ({ value, label: value }));
@@ -37,7 +47,10 @@ export function CustomerScreen() {
   const dialog = useDialog();
   const startDocument = useStartDocument();
   const accountOptions = useAccountOptions(id);
+  const owner = { customerId: id };
+  const { options, banner } = useRecordActions(owner);
   const customer = useRead(readCustomer, id);
+  const tags = useRead(readTagsOf, owner);
   const [tab, setTab] = useState<Tab>('Timeline');
   if (!customer) return <Screen title="" />;
 
@@ -57,6 +70,7 @@ export function CustomerScreen() {
         onPress: () => startDocument({ type: 'invoice', customerId: id }),
       },
     ]);
+  const merge = () => router.push(mergePath({ kind: 'customer', id }));
   const actions = (
     <>
       <IconButton
@@ -64,7 +78,14 @@ export function CustomerScreen() {
         icon={Pencil}
         onPress={() => router.push(`/customer/edit?id=${id}`)}
       />
-      <MenuButton title={name} options={accountOptions} />
+      <MenuButton
+        title={name}
+        options={[
+          ...accountOptions,
+          !customer.merged && { label: 'Merge duplicate', icon: Merge, onPress: merge },
+          ...options,
+        ]}
+      />
     </>
   );
 
@@ -75,14 +96,17 @@ export function CustomerScreen() {
       actions={actions}
       footer={<Button kind="main" icon={Plus} label="New" onPress={startNew} />}
     >
+      {banner}
       <ContactShortcuts phone={phone} email={email} address={billingAddress} />
-      {details || notes ? (
+      {details || notes || tags?.length ? (
         <Card>
           {details ? <Text>{details}</Text> : null}
           {notes ? <Text variant="caption">{notes}</Text> : null}
+          <TagBadges tags={tags} />
         </Card>
       ) : null}
       <CustomerAccount customerId={id} />
+      <FollowUps owner={owner} />
       <Segments label="History" options={TAB_OPTIONS} value={tab} onChange={setTab} />
       {TABS[tab](id)}
     </Screen>

@@ -1,29 +1,34 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
-import { listCustomers } from '../../core/contacts/customers';
+import { listCustomers, type CustomerFilter } from '../../core/contacts/customers';
 import { useFormat } from '../../hooks/app';
 import { usePages } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
+import { Inline } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { ArchivedFilter, TagFilter } from '../records/filters';
+import { useRecordTools } from '../records/RecordSettingsRows';
+import { useFilter } from '../records/useFilter';
+import { MenuButton } from '../shared/MenuButton';
 
 export function CustomersScreen() {
   const router = useRouter();
   const format = useFormat();
-  const [search, setSearch] = useState('');
-  const customers = usePages(listCustomers, { search });
+  const { filter, bind, search, isNarrowed } = useFilter<CustomerFilter>();
+  const customers = usePages(listCustomers, filter);
 
   return (
     <Screen
       place="tab"
       title="Customers"
       scroll={false}
+      actions={<MenuButton title="Customers" options={useRecordTools()} />}
       footer={
         <Button
           kind="main"
@@ -34,7 +39,11 @@ export function CustomersScreen() {
       }
     >
       <Toolbar>
-        <SearchField label="Search customers" value={search} onChange={setSearch} />
+        <SearchField label="Search customers" {...search} />
+        <Inline wrap>
+          <TagFilter {...bind('tagId')} />
+          <ArchivedFilter {...bind('archived')} />
+        </Inline>
       </Toolbar>
       <List
         pages={customers}
@@ -52,7 +61,7 @@ export function CustomersScreen() {
           />
         )}
         empty={
-          search ? (
+          isNarrowed ? (
             <Empty
               icon={Users}
               title="No customers match"

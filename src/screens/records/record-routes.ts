@@ -1,6 +1,7 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import User from 'lucide-react-native/icons/user';
 import Wrench from 'lucide-react-native/icons/wrench';
+import type { ContactRef } from '../../core/contacts/contact-fields';
 import { identify, type Owner } from '../../core/timeline/owner';
 
 export const RECORD_KINDS = {
@@ -12,4 +13,9 @@ export const RECORD_KINDS = {
 export function recordPath(owner: Owner): string {
   const { kind, id } = identify(owner);
   return `/${kind}/${id}`;
+}
+
+/** Without `other`, the screen starts by asking for it. */
+export function mergePath({ kind, id }: ContactRef, other?: ContactRef): string {
+  return `/merge?kind=${kind}&id=${id}${other ? `&otherKind=${other.kind}&otherId=${other.id}` : ''}`;
 }

@@ -18,15 +18,20 @@ export function useArchiving() {
   const format = useFormat();
   const { run } = useAction();
 
-  async function mayArchive(store: Store, customerId: string) {
-    const { owedCents, openJobs } = await store.read(readLooseEnds, customerId);
+  async function mayArchive(store: Store, owner: Owner) {
+    const { owedCents, openJobs, holdsSeries } = await store.read(readLooseEnds, owner);
     const warnings = [
-      owedCents > 0 && `They owe ${format.money(owedCents)}, which will still count as owed.`,
-      openJobs > 0 && `They have ${counted(openJobs, 'open job')}, which will stay in Jobs.`,
+      holdsSeries && 'It repeats, and its later visits pause until you restore it.',
+      owedCents && `They owe ${format.money(owedCents)}, which will still count as owed.`,
+      openJobs && `They have ${counted(openJobs, 'open job')}, which will stay in Jobs.`,
     ].filter(Boolean);
     if (warnings.length === 0) return true;
     const message = warnings.join(' ');
-    return dialog.confirm({ title: 'Archive this customer?', message, action: 'Archive anyway' });
+    return dialog.confirm({
+      title: `Archive this ${identify(owner).kind}?`,
+      message,
+      action: 'Archive anyway',
+    });
   }
 
   const restore = (owner: Owner) =>
@@ -37,7 +42,7 @@ export function useArchiving() {
 
   const archive = (owner: Owner) =>
     run(async (store) => {
-      if ('customerId' in owner && !(await mayArchive(store, owner.customerId))) return;
+      if (!(await mayArchive(store, owner))) return;
       await store.write(setArchived, owner, true);
       const undo = { label: 'Undo', onPress: () => restore(owner) };
       toast({ message: `${labelOf(owner)} archived`, action: undo });
@@ -48,10 +53,12 @@ export function useArchiving() {
     run(async (store) => {
       const { name, obstacle, contents } = await store.read(previewDeletion, owner);
       if (obstacle) return dialog.tell({ title: `${name} must be kept`, message: obstacle });
+      const { holdsSeries } = await store.read(readLooseEnds, owner);
       const going = Object.entries(contents).flatMap(([noun, n]) => (n ? counted(n, noun) : []));
       const agreed = await dialog.confirm({
         title: `Delete ${name}?`,
         message: [
+          holdsSeries && 'It repeats, and deleting it ends the series.',
           going.length > 0 && `This also deletes ${going.join(', ')}.`,
           'It cannot be undone, though the app’s snapshots keep a copy for about 30 days.',
         ]

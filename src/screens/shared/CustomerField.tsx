@@ -3,7 +3,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { listCustomers, readCustomer, saveCustomer } from '../../core/contacts/customers';
 import type { Reader } from '../../core/db/store';
-import { useStore } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { usePages, useRead } from '../../hooks/useRead';
 import { Button } from '../../ui/Button';
@@ -14,6 +13,7 @@ import { Row } from '../../ui/Row';
 import { Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
+import { useDuplicateWarning } from '../records/useDuplicateWarning';
 
 interface CustomerFieldProps {
   value: string | null;
@@ -26,15 +26,19 @@ const readChosen = async (r: Reader, id: string | null) => (id ? readCustomer(r,
 /** Searches the customers, and adds the missing one in place. */
 export function CustomerField({ value, onChange, error }: CustomerFieldProps) {
   const chosen = useRead(readChosen, value);
-  const store = useStore();
+  const maySave = useDuplicateWarning();
   const { run } = useAction();
   const [open, setOpen] = useState(false);
   const [newName, setNewName] = useState('');
 
   // The write waits for the sheet to go, since a failure would need a sheet of its own.
   function addIfAsked() {
-    if (newName) run(async () => onChange(await store.write(saveCustomer, { name: newName })));
+    if (!newName) return;
     setNewName('');
+    run(async (store) => {
+      const customer = { name: newName };
+      if (await maySave(store, customer)) onChange(await store.write(saveCustomer, customer));
+    });
   }
 
   return (

@@ -11,7 +11,9 @@ import type { ContactOwner } from '../../core/timeline/owner';
 import { listTimeline, type Activity } from '../../core/timeline/timeline';
 import { useFormat } from '../../hooks/app';
 import { usePages } from '../../hooks/useRead';
+import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
+import { Inline, Stack } from '../../ui/layout';
 import { InlineList } from '../../ui/List';
 import { Row } from '../../ui/Row';
 
@@ -25,13 +27,32 @@ const ICONS = {
   follow_up: Bell,
 };
 
-function subjectOf({ paymentId, documentId, jobId }: Activity): string | null {
+function subjectOf(activity: Activity, owner: ContactOwner): string | null {
+  const { id, type, paymentId, documentId, followUpId, jobId, leadId } = activity;
+  if (type === 'note' || type === 'call') return `/note/edit?id=${id}`;
   if (paymentId) return `/payment/${paymentId}`;
   if (documentId) return `/document/${documentId}`;
-  return jobId && `/job/${jobId}`;
+  if (followUpId) return `/follow-up/edit?id=${followUpId}`;
+  if (jobId) return `/job/${jobId}`;
+  return leadId && 'customerId' in owner ? `/lead/${leadId}` : null;
 }
 
 export function Timeline({ owner }: { owner: ContactOwner }) {
+  const router = useRouter();
+  const write = (type: 'note' | 'call') =>
+    router.push({ pathname: '/note/edit', params: { ...owner, type } });
+  return (
+    <Stack gap="sm">
+      <Inline>
+        <Button fill icon={StickyNote} label="Add note" onPress={() => write('note')} />
+        <Button fill icon={Phone} label="Log call" onPress={() => write('call')} />
+      </Inline>
+      <Entries owner={owner} />
+    </Stack>
+  );
+}
+
+function Entries({ owner }: { owner: ContactOwner }) {
   const router = useRouter();
   const format = useFormat();
   return (
@@ -45,7 +66,7 @@ export function Timeline({ owner }: { owner: ContactOwner }) {
         />
       }
       renderRow={(activity) => {
-        const subject = subjectOf(activity);
+        const subject = subjectOf(activity, owner);
         return (
           <Row
             icon={ICONS[activity.type]}

@@ -1,14 +1,18 @@
 import { useRouter } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { TabBar } from '../../ui/TabBar';
+import { usePhotoRecovery } from '../attachments/usePhotoRecovery';
+import { useReminders } from '../follow-ups/useReminders';
 import { guardScreen } from './RootStack';
 
 const TABS = [
   { name: 'index', href: '/', label: 'Home', icon: House },
+  { name: 'leads', href: '/leads', label: 'Leads', icon: Sprout },
   { name: 'jobs', href: '/jobs', label: 'Jobs', icon: Wrench },
   { name: 'money', href: '/money', label: 'Money', icon: Wallet },
   { name: 'customers', href: '/customers', label: 'Customers', icon: Users },
@@ -29,6 +33,8 @@ function MainTabBar({ state }: BottomTabBarProps) {
 }
 
 export function MainTabs() {
+  useReminders();
+  usePhotoRecovery();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

@@ -3,6 +3,15 @@ import { Badge } from '../../ui/Badge';
 import { Inline } from '../../ui/layout';
 import type { Tone } from '../../ui/theme';
 
+export const COLOR_NAMES: Record<TagColor, string> = {
+  blue: 'Blue',
+  green: 'Green',
+  amber: 'Amber',
+  red: 'Red',
+  plum: 'Plum',
+  grey: 'Grey',
+};
+
 export const TAG_TONES: Record<TagColor, Tone> = {
   blue: 'info',
   green: 'success',

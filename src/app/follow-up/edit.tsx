@@ -1,0 +1,1 @@
+export { FollowUpFormScreen as default } from '../../screens/follow-ups/FollowUpFormScreen';

@@ -1,0 +1,1 @@
+export { LeadFormScreen as default } from '../../screens/leads/LeadFormScreen';

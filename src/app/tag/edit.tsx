@@ -1,0 +1,1 @@
+export { TagFormScreen as default } from '../../screens/tags/TagFormScreen';

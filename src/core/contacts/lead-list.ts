@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { toFlag, type Flag } from '../db/columns';
+import { page } from '../db/paging';
+import type { Reader } from '../db/store';
+import type { LeadStage } from '../db/tables/contacts';
+import { matchingIds } from '../search/word-index';
+import { taggedIds } from '../tags/tag-links';
+import type { CustomerFilter } from './customers';
+
+export interface LeadFilter extends CustomerFilter {
+  stage?: LeadStage;
+  campaignId?: string;
+}
+
+export type LeadSummary = Awaited<ReturnType<typeof listLeads>>[number];
+
+const nextFollowUp = <Column extends string>(column: Column) =>
+  sql<string | null>`(select ${sql.ref(column)} from followUps
+    where leadId = leads.id and doneAt is null order by dueOn, dueTime limit 1)`.as(column);
+
+/** Newest first. */
+export function listLeads(r: Reader, filter: LeadFilter, after?: object) {
+  const { search, stage, tagId, campaignId, archived = false } = filter;
+  const matches = matchingIds('lead', search);
+  let query = r.db
+    .selectFrom('leads')
+    .select(['id', 'name', 'company', 'phone', 'email', 'notes'])
+    .select(['stage', 'estValueCents', 'customerId', 'createdAt'])
+    .select([nextFollowUp('dueOn'), nextFollowUp('dueTime')])
+    // "+" keeps SQLite from walking every lead by age to find the few that match.
+    .where(
+      matches || tagId || campaignId ? sql<Flag>`+archived` : 'archived',
+      '=',
+      toFlag(archived),
+    );
+  if (stage) query = query.where('stage', '=', stage);
+  if (campaignId) query = query.where('campaignId', '=', campaignId);
+  if (matches) query = query.where('id', 'in', matches);
+  if (tagId) query = query.where('id', 'in', taggedIds(r, 'leadId', tagId));
+  return page(query, ['id'], 'desc', after);
+}
+
+/** The count and value at the head of each of the board's columns. */
+export function readStageTotals(r: Reader) {
+  return r.db.selectFrom('stageTotals').selectAll().execute();
+}

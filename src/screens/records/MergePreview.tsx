@@ -1,0 +1,124 @@
+import { useRouter } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ContactRef } from '../../core/contacts/contact-fields';
+import { mergeContacts } from '../../core/records/merge';
+import { previewMerge, type MergeRow } from '../../core/records/merge-preview';
+import { useAction } from '../../hooks/useAction';
+import { useRead } from '../../hooks/useRead';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Rows } from '../../ui/Card';
+import { useDialog } from '../../ui/Dialog';
+import { Inline, Stack } from '../../ui/layout';
+import { Screen, useGoBack } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { useToast } from '../../ui/Toast';
+import { RECORD_KINDS, recordPath } from './record-routes';
+
+export function MergePreview({ pair }: { pair: [ContactRef, ContactRef] }) {
+  const router = useRouter();
+  const dialog = useDialog();
+  const toast = useToast();
+  const goBack = useGoBack();
+  const { run, pending } = useAction();
+  const [[keep, duplicate], setOrder] = useState(pair);
+  const preview = useRead(previewMerge, keep, duplicate);
+  if (!preview) return <Screen title="Merge" />;
+  const { kept, other, rows } = preview;
+
+  const merge = () =>
+    run(async (store) => {
+      const title = `Merge into ${kept.name}?`;
+      if (
+        !(await dialog.confirm({
+          title,
+          message: 'A merge cannot be undone.',
+          action: 'Merge them',
+        }))
+      )
+        return;
+      const owner = await store.write(mergeContacts, keep, duplicate);
+      goBack();
+      toast({
+        message: 'Merged',
+        action: { label: 'Open', onPress: () => router.navigate(recordPath(owner)) },
+      });
+    });
+
+  return (
+    <Screen
+      title="Merge"
+      footer={<Button kind="main" label="Merge" busy={pending} onPress={merge} />}
+    >
+      <Text>
+        All history, jobs, documents, payments, files, follow-ups and tags move to the record that
+        is kept.
+      </Text>
+      <Rows>
+        <SideBySide
+          left={<Heading title="Keep" kind={kept.kind} />}
+          right={<Heading title="Archive" kind={other.kind} />}
+        />
+        {rows.map((row) => (
+          <Comparison key={row.field} row={row} />
+        ))}
+      </Rows>
+      {kept.kind === other.kind && (
+        <Button
+          icon={ArrowLeftRight}
+          label="Keep the other one"
+          onPress={() => setOrder([duplicate, keep])}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Heading({ title, kind }: { title: string; kind: ContactRef['kind'] }) {
+  return (
+    <>
+      <Text variant="heading">{title}</Text>
+      <Text variant="caption">{RECORD_KINDS[kind].label}</Text>
+    </>
+  );
+}
+
+function Comparison({ row: { label, kept, other, outcome } }: { row: MergeRow }) {
+  const right = (
+    <>
+      <Text ink={outcome === 'fills' ? 'ink' : 'muted'}>{other ?? '–'}</Text>
+      <Inline>
+        {outcome === 'fills' && <Badge tone="success" label="Fills the blank" />}
+        {outcome === 'noted' && <Badge label="Kept in a note" />}
+      </Inline>
+    </>
+  );
+  return <SideBySide label={label} left={<Text>{kept ?? '–'}</Text>} right={right} />;
+}
+
+function SideBySide({ label, left, right }: { label?: string; left: ReactNode; right: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      {label ? (
+        <Text variant="small" ink="muted">
+          {label}
+        </Text>
+      ) : null}
+      <Inline gap="md" align="flex-start">
+        <Stack gap="none" fill>
+          {left}
+        </Stack>
+        <Stack gap="none" fill>
+          {right}
+        </Stack>
+      </Inline>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,30 @@
+import { useRouter } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Merge from 'lucide-react-native/icons/merge';
+import Tag from 'lucide-react-native/icons/tag';
+import { Rows, Section } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+
+/** The ways to keep records tidy, for Settings and for the menus above the lists. */
+export function useRecordTools() {
+  const router = useRouter();
+  return [
+    { label: 'Campaigns', icon: Megaphone, path: '/campaigns' },
+    { label: 'Tags', icon: Tag, path: '/tags' },
+    { label: 'Find duplicates', icon: Merge, path: '/duplicates' },
+    { label: 'Archived records', icon: Archive, path: '/settings/archive' },
+  ].map(({ path, ...tool }) => ({ ...tool, onPress: () => router.push(path) }));
+}
+
+export function RecordSettingsRows() {
+  return (
+    <Section title="Records">
+      <Rows>
+        {useRecordTools().map(({ label, ...tool }) => (
+          <Row key={label} title={label} {...tool} />
+        ))}
+      </Rows>
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { describeMatch, MATCH_FIELDS, type Comparable } from '../../core/contacts/duplicate-keys';
+import { findDuplicates, type Duplicate } from '../../core/contacts/duplicates';
+import type { Store } from '../../core/db/store';
+import { asOwner } from '../../core/timeline/owner';
+import { useDialog } from '../../ui/Dialog';
+import { RECORD_KINDS, recordPath } from './record-routes';
+
+const MOST_LISTED = 5;
+
+/** `Customer`, or `Archived lead` */
+export function standingOf({ kind, archived }: Pick<Duplicate, 'kind' | 'archived'>): string {
+  return archived ? `Archived ${kind}` : RECORD_KINDS[kind].label;
+}
+
+/**
+ * Gives whether to go on and save a contact, asking first if it matches another. "Open existing"
+ * opens over the form, so going back finds what was typed.
+ */
+export function useDuplicateWarning() {
+  const dialog = useDialog();
+  const router = useRouter();
+
+  return async (store: Store, contact: Comparable & { id?: string }, before: Comparable = {}) => {
+    // A match that was accepted once is not raised again at every later edit.
+    const changed = MATCH_FIELDS.filter((field) => !contact.id || contact[field] !== before[field]);
+    const matches = (await store.read(findDuplicates, contact))
+      .filter(({ fields }) => fields.some((field) => changed.includes(field)))
+      .slice(0, MOST_LISTED);
+    if (matches.length === 0) return true;
+
+    const choice = await dialog.choose({
+      title: 'Possible duplicate',
+      message: matches
+        .map((match) => `${match.name} · ${standingOf(match)}\n${describeMatch(match.fields)}`)
+        .join('\n\n'),
+      options: [
+        ...matches.map((match) => ({
+          label: 'Open existing',
+          detail: [match.name, match.phone ?? match.email].filter(Boolean).join(' · '),
+          icon: RECORD_KINDS[match.kind].icon,
+          path: recordPath(asOwner(match)),
+        })),
+        { label: 'Save anyway', icon: Plus, path: null },
+      ],
+    });
+    if (choice?.path) router.push(choice.path);
+    return choice?.path === null;
+  };
+}
