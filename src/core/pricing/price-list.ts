@@ -13,7 +13,7 @@ import { restatePrice, type Priced } from './totals';
 const MAX_DESCRIPTION = 500;
 const MAX_SUGGESTIONS = 4;
 
-const priceItemSchema = object({
+export const priceItemSchema = object({
   description: requiredText('Describe the item.', MAX_DESCRIPTION),
   unitCents: cents().required('Enter a price.'),
   taxRateId: optionalId(),
