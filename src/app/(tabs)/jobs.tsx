@@ -1,1 +1,1 @@
-export { JobsScreen as default } from '../../screens/jobs/JobsScreen';
+export { JobsScreen as default } from '../../screens/schedule/JobsScreen';

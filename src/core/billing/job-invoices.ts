@@ -1,14 +1,19 @@
 import { sumBy } from '../base/money';
+import { refuse } from '../base/refusal';
 import type { Reader, Writer } from '../db/store';
 import { readJob } from '../jobs/jobs';
+import { readRecordedWork } from '../jobs/work-reports';
 import { singleLine } from '../pricing/lines';
 import { computeTotals } from '../pricing/totals';
 import { readTaxRates } from '../settings/tax-rates';
 import { documentSummaries } from './document-list';
-import { saveDraft } from './drafts';
+import { readDocument } from './documents';
+import { saveDraft, toDraft } from './drafts';
 import { readStartingRateId } from './editing';
 import { draftQuoteInvoice } from './quotes';
+import { readRecordedLines, type RecordedChoice } from './recorded-lines';
 import { addSources, checkUnbilled, readAcceptedQuotes } from './sources';
+import { readDraftId } from './to-invoice';
 
 export type JobBilling = Awaited<ReturnType<typeof readJobBilling>>;
 
@@ -32,12 +37,13 @@ export async function readJobBilling(r: Reader, jobId: string) {
   );
   const own = invoices.filter((invoice) => invoice.jobId === jobId);
   const linesCents = job.billed ? 0 : computeTotals(job, await readTaxRates(r)).totalCents;
+  const leftCents = quotes.length ? sumBy(quotes, (quote) => quote.unbilledCents) : linesCents;
   return {
     documents,
     quotedCents: sumBy(quotes, (quote) => quote.totalCents),
     billedCents: sumBy(own, (invoice) => invoice.totalCents - invoice.creditedCents),
     paidCents: sumBy(own, (invoice) => invoice.paidCents - invoice.refundedCents),
-    unbilledCents: quotes.length ? sumBy(quotes, (quote) => quote.unbilledCents) : linesCents,
+    unbilledCents: job.noCharge ? 0 : leftCents,
     /** An invoice that covers several jobs cannot say which of them has been paid for. */
     sharesAnInvoice: own.length < invoices.length,
   };
@@ -45,19 +51,17 @@ export async function readJobBilling(r: Reader, jobId: string) {
 
 /** A draft invoice from the job's accepted quote or its lines, or the draft already begun. */
 export async function draftJobInvoice(w: Writer, jobId: string): Promise<string> {
+  const job = await readJob(w, jobId);
+  if (job.noCharge) refuse('This job is marked “No charge”.');
   const quote = (await readAcceptedQuotes(w, jobId)).find(({ isBilled }) => !isBilled);
   if (quote) return draftQuoteInvoice(w, quote.id);
 
   const source = { jobId, quoteId: null };
   await checkUnbilled(w, source);
-  const { documents } = await readJobBilling(w, jobId);
-  const started = documents.find(({ type, status }) => type === 'invoice' && status === 'Draft');
-  if (started) return started.id;
+  const started = await readDraftId(w, jobId);
+  if (started) return started;
 
-  const { customerId, siteAddress, scheduledOn, pricesIncludeTax, title, lines } = await readJob(
-    w,
-    jobId,
-  );
+  const { customerId, siteAddress, scheduledOn, pricesIncludeTax, title, lines } = job;
   const id = await saveDraft(w, {
     type: 'invoice',
     customerId,
@@ -69,4 +73,21 @@ export async function draftJobInvoice(w: Writer, jobId: string): Promise<string>
   });
   await addSources(w, id, [source]);
   return id;
+}
+
+/** The time and materials to offer for a job's invoice. Null when there are none, or it is begun. */
+export async function readWorkToOffer(r: Reader, jobId: string) {
+  const work = await readRecordedWork(r, jobId);
+  const hasWork = work.minutes > 0 || work.materials.length > 0;
+  return hasWork && !(await readDraftId(r, jobId)) ? work : null;
+}
+
+/** Like `draftJobInvoice`, with the chosen recorded work as further lines of a new draft. */
+export async function draftJobInvoiceWith(w: Writer, jobId: string, choice: RecordedChoice) {
+  const isOffered = await readWorkToOffer(w, jobId);
+  const id = await draftJobInvoice(w, jobId);
+  if (!isOffered) return id;
+  const draft = toDraft(await readDocument(w, id));
+  const recorded = await readRecordedLines(w, jobId, choice, draft);
+  return saveDraft(w, { ...draft, lines: [...draft.lines, ...recorded] });
 }

@@ -1,42 +1,70 @@
 import { sql } from 'kysely';
-import { page } from '../db/paging';
+import { page, PAGE_SIZE } from '../db/paging';
 import type { Reader } from '../db/store';
 import type { JobStatus } from '../db/tables/jobs';
 import { matchingIds } from '../search/word-index';
+import { isOpen } from './job-rows';
 
 export interface JobFilter {
-  status?: JobStatus;
-  customerId?: string;
+  /** A status, or the open jobs that are past their date or have none. */
+  show?: JobStatus | 'Late' | 'Undated';
   search?: string;
 }
 
-export type JobSummary = Awaited<ReturnType<typeof listJobs>>[number];
+export type JobSummary = Awaited<ReturnType<typeof listCustomerJobs>>[number];
 
-const summaries = (r: Reader) =>
+const BOOKED: JobStatus[] = ['InProgress', 'Scheduled'];
+const OPEN: JobStatus[] = [...BOOKED, 'Quoted', 'Enquiry'];
+
+export const isLate = (job: Pick<JobSummary, 'status' | 'scheduledOn'>, today: string) =>
+  BOOKED.includes(job.status) && job.scheduledOn !== null && job.scheduledOn < today;
+
+/** What a row in any list of jobs shows. */
+export const jobSummaries = (r: Reader) =>
   r.db
     .selectFrom('jobs')
-    .innerJoin('customers', 'customers.id', 'jobs.customerId')
-    .select(['jobs.id', 'title', 'siteAddress', 'scheduledOn', 'scheduledTime', 'status'])
-    .select('customers.name as customerName')
-    .where('jobs.archived', '=', 0);
+    .select(['id', 'title', 'siteAddress', 'status', 'dayOrder'])
+    .select(['scheduledOn', 'scheduledTime', 'lengthMinutes'])
+    .select(sql<number>`"plan" is not null`.as('repeats'))
+    .select(
+      sql<string>`(select name from customers where id = jobs.customerId)`.as('customerName'),
+    );
 
-export function listJobs(r: Reader, { status, customerId, search }: JobFilter, after?: object) {
-  let query = summaries(r);
-  if (status) query = query.where('status', '=', status);
-  if (customerId) query = query.where('customerId', '=', customerId);
-  const jobs = matchingIds('job', search);
-  const customers = matchingIds('customer', search);
-  if (jobs && customers) {
-    query = query.where((eb) => eb('jobs.id', 'in', jobs).or('customerId', 'in', customers));
-  }
-  return page(query, ['jobs.id'], 'desc', after);
+function statusesOf(show: JobFilter['show']): JobStatus[] {
+  if (show === 'Late') return BOOKED;
+  if (show === 'Undated') return OPEN;
+  return show ? [show] : [...OPEN, 'Completed', 'Cancelled'];
 }
 
-export function readTodaysJobs(r: Reader) {
-  return summaries(r)
-    .where('scheduledOn', '=', r.today)
-    .where('status', '<>', 'Cancelled')
-    .orderBy(sql`scheduledTime nulls last`)
-    .orderBy('jobs.id')
-    .execute();
+function filtered(r: Reader, { show, search }: JobFilter) {
+  let query = jobSummaries(r).where('archived', '=', 0);
+  if (show === 'Undated') query = query.where('dayOrder', '=', '');
+  if (show === 'Late') query = query.where('dayOrder', '>', '').where('dayOrder', '<', r.today);
+  const jobs = matchingIds('job', search);
+  const customers = matchingIds('customer', search);
+  if (!jobs || !customers) return (status: JobStatus) => query.where('status', '=', status);
+  // "+" keeps SQLite from walking every job of the status to find the matches.
+  return (status: JobStatus) =>
+    query
+      .where((eb) => eb('id', 'in', jobs).or('customerId', 'in', customers))
+      .where(sql`+status`, '=', status);
+}
+
+/** Grouped by status. Open jobs run from the soonest, and closed ones from the latest. */
+export async function listJobs(r: Reader, filter: JobFilter, after?: JobSummary) {
+  const withStatus = filtered(r, filter);
+  const statuses = statusesOf(filter.show);
+  const jobs: JobSummary[] = [];
+  for (const status of statuses.slice(after ? statuses.indexOf(after.status) : 0)) {
+    if (jobs.length >= PAGE_SIZE) break;
+    const direction = isOpen({ status }) ? 'asc' : 'desc';
+    const from = status === after?.status ? after : undefined;
+    jobs.push(...(await page(withStatus(status), ['dayOrder', 'id'], direction, from)));
+  }
+  return jobs.slice(0, PAGE_SIZE);
+}
+
+export function listCustomerJobs(r: Reader, customerId: string, after?: object) {
+  const query = jobSummaries(r).where('customerId', '=', customerId).where('archived', '=', 0);
+  return page(query, ['id'], 'desc', after);
 }

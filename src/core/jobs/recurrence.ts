@@ -16,32 +16,45 @@ export const recurrenceSchema = object({
     .default(null),
   interval: wholeNumber(1, 12, INTERVAL).required(INTERVAL).default(1),
   until: optionalDate(),
-});
+})
+  // What was typed before choosing not to repeat is out of sight, and must not block the save.
+  .transform((rule?: Partial<Recurrence>) =>
+    rule?.freq === null ? { freq: null, interval: 1, until: null } : rule,
+  );
+
+const stepsTo = (plan: SeriesPlan, visitNumber: number) =>
+  (visitNumber - plan.anchorNumber) * plan.interval;
 
 /** Where the series puts this visit, wherever it may have been moved to since. */
 export function visitDate(plan: SeriesPlan, visitNumber: number): CalendarDate {
-  const steps = (visitNumber - plan.anchorNumber) * plan.interval;
-  return shiftDate(plan.anchorOn, { [UNITS[plan.freq]]: steps });
+  return shiftDate(plan.anchorOn, { [UNITS[plan.freq]]: stepsTo(plan, visitNumber) });
 }
 
 export function hasVisit(plan: SeriesPlan, visitNumber: number): boolean {
   return plan.until === null || visitDate(plan, visitNumber) <= plan.until;
 }
 
-/** The visits numbered strictly between `after` and `before` that fall within the days. */
+// Weeks need no calendar, which counts when hundreds of rounds are laid over a month.
+function daysFromAnchor(plan: SeriesPlan, visitNumber: number): number {
+  return plan.freq === 'weekly'
+    ? stepsTo(plan, visitNumber) * MOST_DAYS.weekly
+    : daysBetween(plan.anchorOn, visitDate(plan, visitNumber));
+}
+
+/** The visits numbered strictly between `after` and `before` that fall on this run of days. */
 export function projectVisits(
   plan: SeriesPlan,
   { after, before }: { after: number; before: number | null },
-  { from, to }: { from: CalendarDate; to: CalendarDate },
+  days: CalendarDate[],
 ) {
-  const last = plan.until !== null && plan.until < to ? plan.until : to;
-  const stepsAway = daysBetween(plan.anchorOn, from) / (MOST_DAYS[plan.freq] * plan.interval);
-  const first = Math.max(after + 1, plan.anchorNumber + Math.ceil(stepsAway));
+  const start = daysBetween(plan.anchorOn, days[0] ?? plan.anchorOn);
+  const earliest = plan.anchorNumber + Math.ceil(start / (MOST_DAYS[plan.freq] * plan.interval));
   const visits: { visitNumber: number; date: CalendarDate }[] = [];
-  for (let visitNumber = first; visitNumber < (before ?? Infinity); visitNumber += 1) {
-    const date = visitDate(plan, visitNumber);
-    if (daysBetween(date, last) < 0) break;
-    if (date >= from) visits.push({ visitNumber, date });
+  for (let number = Math.max(after + 1, earliest); number < (before ?? Infinity); number += 1) {
+    const index = daysFromAnchor(plan, number) - start;
+    if (index >= days.length) break;
+    const date = days[index];
+    if (date && date <= (plan.until ?? date)) visits.push({ visitNumber: number, date });
   }
   return visits;
 }

@@ -3,6 +3,7 @@ import { JOB_STATUSES, type JobStatus } from '../db/tables/jobs';
 import { logActivity } from '../timeline/timeline';
 import { isOpen, readJobHead, updateJob, type JobHead } from './job-rows';
 import { continueSeries } from './series';
+import { stopTimer } from './time';
 
 export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
   Enquiry: 'Enquiry',
@@ -34,7 +35,25 @@ export async function setJobStatus(w: Writer, id: string, status: JobStatus): Pr
   if (job.status === status) return;
   await updateJob(w, id, { status });
   await logJob(w, job, job.plan && status === 'Cancelled' ? 'Skipped' : JOB_STATUS_LABELS[status]);
-  if (!isOpen({ status })) await continueSeries(w, job);
+  if (isOpen({ status })) return;
+  await stopTimers(w, id);
+  await continueSeries(w, job);
+}
+
+async function stopTimers(w: Writer, jobId: string): Promise<void> {
+  const running = await w.db
+    .selectFrom('workReports')
+    .select(['id', 'minutesSpent', 'timerStartedAt'])
+    .where('jobId', '=', jobId)
+    .where('timerStartedAt', 'is not', null)
+    .execute();
+  for (const report of running) {
+    await w.db
+      .updateTable('workReports')
+      .set(stopTimer(report, w.now))
+      .where('id', '=', report.id)
+      .execute();
+  }
 }
 
 /** Moves a job forward as it is quoted, booked or begun, and leaves one that is further on. */

@@ -1,82 +1,68 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import type { Reader } from '../../core/db/store';
-import type { Line } from '../../core/db/tables/pricing';
-import { readJob, saveJob, type JobInput } from '../../core/jobs/jobs';
+import { readJobToEdit, type JobStart, type JobToEdit } from '../../core/jobs/job-view';
+import { saveJob } from '../../core/jobs/jobs';
+import { isMoved } from '../../core/jobs/moving';
 import { JOB_STATUS_LABELS } from '../../core/jobs/status';
-import { readProfile } from '../../core/settings/profile';
-import { useForm } from '../../hooks/useForm';
+import { STAY, useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { optionsFrom } from '../../ui/Choice';
-import { Inline, Stack } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { useVisitActions } from '../schedule/useVisitActions';
 import { CustomerField } from '../shared/CustomerField';
-import { FormChoice, FormDate, FormText, FormTime, useField } from '../shared/form/fields';
+import { FormChoice, FormText, useField } from '../shared/form/fields';
 import { FormScreen, More } from '../shared/form/FormScreen';
 import { LineEditor } from '../shared/lines/LineEditor';
-
-type JobValues = JobInput & { customerId: string; lines: Line[]; pricesIncludeTax: boolean };
-
-async function readInitial(
-  r: Reader,
-  { id, customerId = '' }: { id?: string; customerId?: string },
-): Promise<JobValues> {
-  if (id) return readJob(r, id);
-  const { pricesIncludeTax } = await readProfile(r);
-  return {
-    customerId,
-    title: '',
-    siteAddress: '',
-    notes: '',
-    scheduledOn: null,
-    scheduledTime: null,
-    status: undefined,
-    lines: [],
-    pricesIncludeTax,
-  };
-}
+import { SiteField } from './SiteField';
+import { RepeatFields, WhenFields } from './WhenFields';
 
 export function JobFormScreen() {
-  const initial = useRead(
-    readInitial,
-    useLocalSearchParams<{ id?: string; customerId?: string }>(),
-  );
-  return initial && <JobForm initial={initial} />;
+  const initial = useRead(readJobToEdit, useLocalSearchParams<JobStart>());
+  return initial ? <JobForm initial={initial} /> : <Screen title="" />;
 }
 
-function JobForm({ initial }: { initial: JobValues }) {
+function JobForm({ initial }: { initial: JobToEdit }) {
   const router = useRouter();
+  const { askMoveScope } = useVisitActions();
   const form = useForm({
     initial,
-    save: (store, job) => store.write(saveJob, job),
-    onSaved: initial.id ? undefined : (id) => router.replace(`/job/${id}`),
+    async save(store, job) {
+      const { freq, interval } = initial.recurrence;
+      // A new pace starts from the new date whatever the answer would be.
+      const keepsPace =
+        freq && freq === job.recurrence.freq && interval === job.recurrence.interval;
+      const moves =
+        keepsPace && job.scheduledOn && isMoved(initial, job) ? await askMoveScope() : 'thisVisit';
+      return moves ? store.write(saveJob, { ...job, moves }) : STAY;
+    },
+    onSaved: initial.id ? undefined : (id: string) => router.replace(`/job/${id}`),
   });
   const [customer] = useField(form, 'customerId');
+  // Cancelling a visit of a series is a question, which the job's menu asks.
+  const statuses = optionsFrom(JOB_STATUS_LABELS).filter(
+    ({ value }) => value !== 'Cancelled' || value === initial.status || !initial.recurrence.freq,
+  );
 
   return (
     <FormScreen form={form} title={initial.id ? 'Edit job' : 'New job'}>
       <CustomerField {...customer} />
       <FormText form={form} name="title" label="Title" placeholder="What needs doing" />
-      <FormText form={form} name="siteAddress" label="Site address" kind="address" />
-      <Inline gap="md" align="flex-start">
-        <Stack fill>
-          <FormDate form={form} name="scheduledOn" label="Date" none="No date" />
-        </Stack>
-        <Stack fill>
-          <FormTime form={form} name="scheduledTime" label="Time" none="Any time" />
-        </Stack>
-      </Inline>
+      <SiteField form={form} customerId={customer.value} />
+      <WhenFields form={form} />
+      <RepeatFields form={form} />
       <LineEditor
         form={form}
         customerId={customer.value}
         pricesIncludeTax={initial.pricesIncludeTax}
       />
-      <More open={Boolean(initial.id)}>
-        <FormChoice
+      <More open={Boolean(initial.notes)}>
+        <FormChoice form={form} name="status" label="Status" options={statuses} />
+        <FormText
           form={form}
-          name="status"
-          label="Status"
-          options={optionsFrom(JOB_STATUS_LABELS)}
+          name="notes"
+          label="Private notes"
+          kind="paragraph"
+          placeholder="Gate code, parking, the dog’s name"
         />
-        <FormText form={form} name="notes" label="Private notes" kind="paragraph" />
       </More>
     </FormScreen>
   );

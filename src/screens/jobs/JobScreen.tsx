@@ -1,80 +1,98 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import FilePen from 'lucide-react-native/icons/file-pen';
-import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import User from 'lucide-react-native/icons/user';
-import { draftJobInvoice } from '../../core/billing/job-invoices';
-import { readJob } from '../../core/jobs/jobs';
-import { JOB_STATUS_LABELS, setJobStatus } from '../../core/jobs/status';
+import { isOpen } from '../../core/jobs/job-rows';
+import { readJobView, type JobView } from '../../core/jobs/job-view';
 import { useFormat } from '../../hooks/app';
-import { useAction } from '../../hooks/useAction';
 import { useRead } from '../../hooks/useRead';
 import { Button, IconButton } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
-import { Choice, optionsFrom } from '../../ui/Choice';
 import { Inline } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { Shortcuts } from '../../ui/Shortcuts';
+import { Attachments } from '../attachments/Attachments';
 import { JobDocuments } from '../documents/JobDocuments';
-import { useStartDocument } from '../documents/useStartDocument';
+import { FollowUps } from '../follow-ups/FollowUps';
+import { useRecordActions } from '../records/useRecordActions';
+import { ClashWarning } from '../schedule/ClashWarning';
 import { LineRow } from '../shared/lines/LineEditor';
+import { MenuButton } from '../shared/MenuButton';
+import { Tags } from '../tags/Tags';
+import { JobReports } from '../work-reports/JobReports';
+import { JobDetails, OnTheWay } from './JobDetails';
+import { JobStanding } from './JobStanding';
+import { useJobActions } from './useJobActions';
 
 export function JobScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const job = useRead(readJobView, useLocalSearchParams<{ id: string }>().id);
+  return job ? <LoadedJob job={job} /> : <Screen title="" />;
+}
+
+function LoadedJob({ job }: { job: JobView }) {
+  const { id, title, scheduledOn, scheduledTime, lengthMinutes } = job;
   const router = useRouter();
   const format = useFormat();
-  const startDocument = useStartDocument();
-  const { run } = useAction();
-  const job = useRead(readJob, id);
-  if (!job) return <Screen title="" />;
+  const { footer, shortcuts, menu, setStatus, pending } = useJobActions(job);
+  const owner = { jobId: id };
+  const { options, banner } = useRecordActions(owner);
 
-  const invoice = () =>
-    run(async (store) =>
-      router.push(`/document/edit?id=${await store.write(draftJobInvoice, id)}`),
-    );
-  const footer = (
-    <Inline>
-      <Button
-        fill
-        icon={FilePen}
-        label="Quote"
-        onPress={() => startDocument({ type: 'quote', jobId: id })}
-      />
-      {!job.billed && <Button fill kind="main" icon={FileText} label="Invoice" onPress={invoice} />}
-    </Inline>
+  const actions = (
+    <>
+      <IconButton label="Edit" icon={Pencil} onPress={() => router.push(`/job/edit?id=${id}`)} />
+      <MenuButton title={title} options={[...menu, ...options]} />
+    </>
   );
+  const buttons = footer.map(({ label, onPress }, index) => (
+    <Button
+      key={label}
+      fill
+      kind={index === footer.length - 1 ? 'main' : 'plain'}
+      label={label}
+      onPress={onPress}
+      disabled={pending}
+    />
+  ));
+
   return (
     <Screen
-      title={job.title}
-      footer={footer}
-      actions={
-        <IconButton label="Edit" icon={Pencil} onPress={() => router.push(`/job/edit?id=${id}`)} />
-      }
+      title={title}
+      actions={actions}
+      footer={footer.length > 0 && <Inline>{buttons}</Inline>}
     >
-      <Rows>
-        <Row
-          icon={User}
-          title={job.customerName}
-          detail={[job.siteAddress, job.scheduledOn && format.day(job.scheduledOn), job.notes]}
-          onPress={() => router.push(`/customer/${job.customerId}`)}
-        />
-      </Rows>
-      <Choice
-        label="Status"
-        options={optionsFrom(JOB_STATUS_LABELS)}
-        value={job.status}
-        onChange={(status) => run((store) => store.write(setJobStatus, id, status))}
-      />
+      {banner}
+      <JobStanding job={job} onChange={setStatus} />
+      {isOpen(job) && (
+        <>
+          <ClashWarning
+            jobId={id}
+            scheduledOn={scheduledOn}
+            scheduledTime={scheduledTime}
+            lengthMinutes={lengthMinutes}
+          />
+          <OnTheWay job={job} />
+        </>
+      )}
+      <JobDetails job={job} />
+      <Shortcuts items={shortcuts} />
       {job.lines.length > 0 && (
         <Section title="Lines">
           <Rows>
             {job.lines.map((line, index) => (
               <LineRow key={index} line={line} />
             ))}
+            <Row title="Total" value={format.money(job.totalCents)} />
           </Rows>
         </Section>
       )}
+      <JobReports reports={job.reports} />
       <JobDocuments jobId={id} />
+      <Section title="Photos and files">
+        <Attachments owner={owner} />
+      </Section>
+      <FollowUps owner={owner} />
+      <Section title="Tags">
+        <Tags owner={owner} />
+      </Section>
     </Screen>
   );
 }

@@ -62,7 +62,7 @@ export async function createJobs(db: Db): Promise<void> {
       on: ['status', 'billed', 'customerId', 'dayOrder'],
       where: "status = 'Completed' and billed = 0 and noCharge = 0 and archived = 0",
     },
-    Archived: { on: ['id'], where: 'archived = 1' },
+    Archived: { on: ['archived', 'id'], where: 'archived = 1' },
   });
 
   await createTable(

@@ -1,0 +1,1 @@
+export { MoveScreen as default } from '../../screens/schedule/MoveScreen';

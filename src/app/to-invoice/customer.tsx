@@ -1,0 +1,1 @@
+export { CustomerToInvoiceScreen as default } from '../../screens/invoicing/CustomerToInvoiceScreen';

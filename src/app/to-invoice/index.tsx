@@ -1,0 +1,1 @@
+export { ToInvoiceScreen as default } from '../../screens/invoicing/ToInvoiceScreen';

@@ -1,0 +1,1 @@
+export { SignReportScreen as default } from '../../screens/work-reports/SignReportScreen';
