@@ -26,6 +26,8 @@ async function dragCard(app: App, name: string, stage: string) {
   await expect.poll(left, { intervals: [30] }).toBeLessThan(260);
   await touch('touchMove', 200);
   await touch('touchMove', Math.max(80, (await left()) + 40));
+  // Lifting a moving finger starts a fling, and Chromium swallows the tap that follows one.
+  await page.waitForTimeout(200);
   await touch('touchEnd');
 }
 

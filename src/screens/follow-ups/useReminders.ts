@@ -5,6 +5,7 @@ import { findFollowUp } from '../../core/follow-ups/follow-up-list';
 import { createReminderSync } from '../../core/follow-ups/reminder-sync';
 import { ownerOf } from '../../core/timeline/owner';
 import { useDevice, useStore } from '../../hooks/app';
+import { useMonitoring } from '../../hooks/monitoring';
 import { useToast } from '../../ui/Toast';
 import { recordPath } from '../records/record-routes';
 
@@ -14,11 +15,15 @@ export function useReminders() {
   const device = useDevice();
   const router = useRouter();
   const toast = useToast();
+  const { report } = useMonitoring();
 
   useEffect(() => {
     const reconcile = createReminderSync(store, device);
     const sync = () =>
-      void reconcile().catch(() => toast({ message: 'Reminders could not be updated.' }));
+      void reconcile().catch((error: unknown) => {
+        report(error);
+        toast({ message: 'Reminders could not be updated.' });
+      });
     sync();
     const resume = AppState.addEventListener('change', (state) => state === 'active' && sync());
     const stopListening = store.onCommit(sync);
@@ -26,7 +31,7 @@ export function useReminders() {
       resume.remove();
       stopListening();
     };
-  }, [store, device, toast]);
+  }, [store, device, toast, report]);
 
   // The record is looked up now, since it may have been converted or merged in the meantime.
   const openRecord = useEffectEvent(async (id: string) => {

@@ -10,6 +10,7 @@ import { useBusiness } from '../../hooks/app';
 import { Button, IconButton } from '../../ui/Button';
 import { useDialog } from '../../ui/Dialog';
 import { Screen } from '../../ui/Screen';
+import { BackupPrompt } from '../backup/BackupPrompt';
 import { useStartDocument } from '../documents/useStartDocument';
 import { DueFollowUps } from '../follow-ups/DueFollowUps';
 import { RECORD_KINDS } from '../records/record-routes';
@@ -45,6 +46,7 @@ export function HomeScreen() {
       footer={<Button kind="main" icon={Plus} label="New" onPress={quickAdd} />}
     >
       <OwedCard />
+      <BackupPrompt />
       <DueFollowUps />
       <TodaysJobs />
     </Screen>

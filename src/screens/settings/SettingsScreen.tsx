@@ -1,4 +1,5 @@
 import { Screen } from '../../ui/Screen';
+import { DataSettingsRows } from '../backup/DataSettingsRows';
 import { RecordSettingsRows } from '../records/RecordSettingsRows';
 import { BusinessSettingsRows } from './BusinessSettingsRows';
 
@@ -7,6 +8,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <BusinessSettingsRows />
       <RecordSettingsRows />
+      <DataSettingsRows />
     </Screen>
   );
 }

@@ -19,6 +19,12 @@ export function stageAt(x: number): LeadStage | undefined {
   return LEAD_STAGES[clamp(index, 0, LEAD_STAGES.length - 1)];
 }
 
+/** The scroll offset that puts a column in the middle of the board. */
+export function offsetOf(stage: LeadStage, width: number): number {
+  const middle = BOARD_MARGIN + LEAD_STAGES.indexOf(stage) * PITCH + COLUMN_WIDTH / 2;
+  return clamp(middle - width / 2, 0, CONTENT_WIDTH - width);
+}
+
 /** Where the board has scrolled to after a finger rests at `x`. The nearer an edge, the faster. */
 export function edgeScroll(offset: number, x: number, width: number, milliseconds: number): number {
   const depth = (distance: number) => clamp(1 - distance / EDGE_WIDTH, 0, 1);

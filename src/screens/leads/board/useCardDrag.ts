@@ -3,7 +3,7 @@ import type { ScrollViewInstance, ViewInstance } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import type { LeadSummary } from '../../../core/contacts/lead-list';
 import type { LeadStage } from '../../../core/db/tables/contacts';
-import { edgeScroll, stageAt } from './geometry';
+import { edgeScroll, offsetOf, stageAt } from './geometry';
 
 /** A stalled frame should not fling the board past several columns. */
 const LONGEST_FRAME_MS = 50;
@@ -72,7 +72,9 @@ export function useCardDrag(onDrop: (lead: LeadSummary, stage: LeadStage) => voi
       follow(at);
       setLifted(undefined);
       const stage = stageUnderFinger();
-      if (stage && !at.canceled) onDrop(lead, stage);
+      if (!stage || at.canceled) return;
+      scrollerRef.current?.scrollTo({ x: offsetOf(stage, frame.current.width) });
+      onDrop(lead, stage);
     },
   };
 
