@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { page } from '../db/paging';
 import type { Reader } from '../db/store';
 import type { DocumentStatus, DocumentType } from '../db/tables/billing';
-import { matchingIds } from '../search/word-index';
+import { searched } from '../search/searched';
 
 export interface DocumentFilter {
   type?: DocumentType;
@@ -16,41 +16,38 @@ export interface DocumentFilter {
 export type DocumentSummary = Awaited<ReturnType<typeof listDocuments>>[number];
 
 /** What a row in any list of documents shows. */
-export const documentSummaries = (r: Reader) =>
-  r.db.selectFrom('documents').select([
-    'documents.id',
-    'type',
-    'kind',
-    'status',
-    'number',
-    'issueDate',
-    'dueDate',
-    'totalCents',
-    'paidCents',
-    'creditedCents',
-    'writtenOffCents',
-    'refundedCents',
-    'balanceCents',
-    sql<string | null>`coalesce(
+const SUMMARY = [
+  'documents.id',
+  'type',
+  'kind',
+  'status',
+  'number',
+  'issueDate',
+  'dueDate',
+  'totalCents',
+  'paidCents',
+  'creditedCents',
+  'writtenOffCents',
+  'refundedCents',
+  'balanceCents',
+  sql<string | null>`coalesce(
         (select name from customers where id = documents.customerId),
         (select name from leads where id = documents.leadId))`.as('addressee'),
-  ]);
+] as const;
+
+export const documentSummaries = (r: Reader) => r.db.selectFrom('documents').select(SUMMARY);
 
 /** Newest first, except that what is owed comes in the order it falls due. */
-export function listDocuments(r: Reader, filter: DocumentFilter, after?: object) {
+export async function listDocuments(r: Reader, filter: DocumentFilter, after?: object) {
   const { type, show, customerId, leadId, search } = filter;
-  let query = documentSummaries(r);
+  const found = await searched(r, 'documents', search, {
+    document: 'id',
+    customer: 'customerId',
+    lead: 'leadId',
+  });
+  let query = r.db.selectFrom(found).select(SUMMARY);
   if (customerId) query = query.where('customerId', '=', customerId);
   if (leadId) query = query.where('leadId', '=', leadId);
-
-  const numbers = matchingIds('document', search);
-  const customers = matchingIds('customer', search);
-  const leads = matchingIds('lead', search);
-  if (numbers && customers && leads) {
-    query = query.where((eb) =>
-      eb('id', 'in', numbers).or('customerId', 'in', customers).or('leadId', 'in', leads),
-    );
-  }
 
   // The partial indexes on the balance apply only when its bound is a literal.
   if (show === 'Owed' || show === 'Overdue') {
@@ -62,8 +59,7 @@ export function listDocuments(r: Reader, filter: DocumentFilter, after?: object)
     return page(query.where('balanceCents', '<', sql.lit(0)), ['issueDate', 'id'], 'desc', after);
   }
   if (show) query = query.where('status', '=', show);
-  // While searching, "+" keeps SQLite from walking every document of the type to find the matches.
-  if (type) query = query.where(numbers ? sql<string>`+type` : 'type', '=', type);
+  if (type) query = query.where('type', '=', type);
   return page(query, ['issueDate', 'id'], 'desc', after);
 }
 

@@ -27,7 +27,8 @@ export async function readDocumentView(r: Reader, id: string) {
   const related = await documentSummaries(r)
     .where((eb) =>
       eb.or([
-        eb('id', 'in', cited),
+        // An empty list would make SQLite scan the table for the whole OR.
+        eb('id', 'in', ['', ...cited]),
         eb('id', 'in', billing.unionAll(receipted)),
         eb('sourceQuoteId', '=', id),
         eb('creditedInvoiceId', '=', id),

@@ -5,8 +5,9 @@ import { toFlag } from '../db/columns';
 import { insertMany } from '../db/insert-many';
 import { page } from '../db/paging';
 import type { Reader, Writer } from '../db/store';
-import { addToIndex, matchingIds, reindex, removeFromIndex } from '../search/word-index';
-import { fold, wordsOf } from '../search/words';
+import { searched } from '../search/searched';
+import { addToIndex, reindex, removeFromIndex } from '../search/word-index';
+import { fold, termsOf, wordsOf } from '../search/words';
 import { currentRateId, readTaxRates } from '../settings/tax-rates';
 import { restatePrice, type Priced } from './totals';
 
@@ -119,21 +120,18 @@ export async function readPriceItem(r: Reader, id: string): Promise<PriceItemInp
   return { id, description, unitCents, taxRateId, pricesIncludeTax: Boolean(pricesIncludeTax) };
 }
 
-export function listPriceItems(r: Reader, filter: { search?: string }, after?: object) {
-  let query = r.db.selectFrom('priceItems').selectAll().where('listed', '=', 1);
-  const matches = matchingIds('priceItem', filter.search);
-  if (matches) query = query.where('id', 'in', matches);
+export async function listPriceItems(r: Reader, filter: { search?: string }, after?: object) {
+  const matches = await searched(r, 'priceItems', filter.search, { priceItem: 'id' });
+  const query = r.db.selectFrom(matches).selectAll().where('listed', '=', 1);
   return page(query, ['sortName'], 'asc', after);
 }
 
 /** Listed items, then earlier lines, priced for a document that includes tax or does not. */
 export async function suggestPrices(r: Reader, typed: string, pricesIncludeTax: boolean) {
-  const matches = matchingIds('priceItem', typed);
-  if (!matches) return [];
+  if (termsOf(typed).length === 0) return [];
   const items = await r.db
-    .selectFrom('priceItems')
+    .selectFrom(await searched(r, 'priceItems', typed, { priceItem: 'id' }))
     .selectAll()
-    .where('id', 'in', matches)
     .orderBy('listed', 'desc')
     .orderBy('updatedAt', 'desc')
     .limit(MAX_SUGGESTIONS)

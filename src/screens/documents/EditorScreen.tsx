@@ -5,7 +5,6 @@ import { deleteDraft, saveDraft, type Draft } from '../../core/billing/drafts';
 import { readDraftToEdit, type DraftToEdit } from '../../core/billing/editing';
 import { saveAndIssue } from '../../core/billing/issuing';
 import { saveAndAccept } from '../../core/billing/quotes';
-import type { Command } from '../../core/db/store';
 import { useAction } from '../../hooks/useAction';
 import { useAutosaveForm } from '../../hooks/useAutosaveForm';
 import { useRead } from '../../hooks/useRead';
@@ -17,6 +16,7 @@ import { Inline } from '../../ui/layout';
 import { Screen, useGoBack } from '../../ui/Screen';
 import { MenuButton } from '../shared/MenuButton';
 import { DraftFields } from './DraftFields';
+import { useAcceptingCustomer } from './useAcceptingCustomer';
 
 export function EditorScreen() {
   const start = useLocalSearchParams<{ id: string; type?: Draft['type'] }>();
@@ -39,9 +39,19 @@ function Editor({ editing }: { editing: DraftToEdit }) {
     save: (store, draft) => store.write(saveDraft, draft),
   });
 
-  const finishWith = (command: Command<[Draft], unknown>) => () =>
+  const chooseCustomer = useAcceptingCustomer();
+  const issue = () =>
     run(async () => {
-      if (await form.flush((store, draft) => store.write(command, draft))) form.finish();
+      if (await form.flush((store, draft) => store.write(saveAndIssue, draft))) form.finish();
+    });
+  const accept = () =>
+    run(async (store) => {
+      const choice = await chooseCustomer(store, editing.draft);
+      if (!choice) return;
+      if (
+        await form.flush((_, draft) => store.write(saveAndAccept, draft, choice.existingCustomerId))
+      )
+        form.finish();
     });
   const preview = () =>
     run(async () => {
@@ -67,7 +77,7 @@ function Editor({ editing }: { editing: DraftToEdit }) {
       label: 'Accept',
       detail: 'They have already said yes',
       icon: Check,
-      onPress: finishWith(saveAndAccept),
+      onPress: accept,
     },
     { label: 'Delete draft', icon: Trash, destructive: true, onPress: discard },
   ];
@@ -76,13 +86,7 @@ function Editor({ editing }: { editing: DraftToEdit }) {
       <FieldError message={form.problem ?? undefined} />
       <Inline>
         <Button fill label="Preview" onPress={preview} />
-        <Button
-          fill
-          kind="main"
-          label={`Issue ${type}`}
-          busy={pending}
-          onPress={finishWith(saveAndIssue)}
-        />
+        <Button fill kind="main" label={`Issue ${type}`} busy={pending} onPress={issue} />
       </Inline>
     </>
   );

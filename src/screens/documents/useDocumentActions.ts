@@ -30,7 +30,7 @@ import {
   reopenQuote,
 } from '../../core/billing/quotes';
 import { checkVoidable, voidDocument } from '../../core/billing/voiding';
-import type { Command } from '../../core/db/store';
+import type { Command, Store } from '../../core/db/store';
 import { readDocumentPage } from '../../core/printing/document-page';
 import { sharePdf } from '../../core/printing/share-pdf';
 import { useBusiness, useDevice } from '../../hooks/app';
@@ -38,6 +38,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDialog, type DialogOption } from '../../ui/Dialog';
 import type { Shortcut } from '../../ui/Shortcuts';
 import { useOpenReceipt } from '../payments/useOpenReceipt';
+import { useAcceptingCustomer } from './useAcceptingCustomer';
 
 /** The first of these that applies is the main action. */
 const MAIN: DocumentStep[] = ['accept', 'convert', 'refund', 'pay', 'receipt'];
@@ -58,6 +59,7 @@ export function useDocumentActions(document: DocumentView) {
   const device = useDevice();
   const dialog = useDialog();
   const openReceipt = useOpenReceipt();
+  const chooseCustomer = useAcceptingCustomer();
   const { today, profile } = useBusiness();
   const { run, pending } = useAction();
 
@@ -79,13 +81,29 @@ export function useDocumentActions(document: DocumentView) {
         await store.write(voidDocument, id);
     });
 
+  const accepting = (accept: (store: Store, existingCustomerId?: string) => unknown) => () =>
+    run(async (store) => {
+      const choice = await chooseCustomer(store, document);
+      if (choice) await accept(store, choice.existingCustomerId);
+    });
+
   const lastPayment = document.payments.at(-1);
   const EDITOR = '/document/edit?id=';
   const actions: Record<DocumentStep, Shortcut & DialogOption> = {
     share: { label: 'Share', icon: Share, onPress: share },
     preview: { label: 'Preview', icon: Eye, onPress: visit(`/document/preview?id=${id}`) },
-    accept: { label: 'Accept', icon: Check, onPress: write(acceptQuote) },
-    sign: { label: 'Sign', icon: Signature, onPress: visit(`/document/sign?id=${id}`) },
+    accept: {
+      label: 'Accept',
+      icon: Check,
+      onPress: accepting((store, customerId) => store.write(acceptQuote, id, customerId)),
+    },
+    sign: {
+      label: 'Sign',
+      icon: Signature,
+      onPress: accepting((_, existingCustomerId) =>
+        router.push({ pathname: '/document/sign', params: { id, existingCustomerId } }),
+      ),
+    },
     createJob: {
       label: 'Create job',
       icon: Wrench,

@@ -31,6 +31,7 @@ export async function createPriceItems(db: Db): Promise<void> {
   });
   await createIndexes(db, 'priceItems', {
     ByName: { on: ['sortName'], unique: true },
+    ByUse: { on: ['listed', 'updatedAt'] },
     Listed: { on: ['listed', 'sortName'] },
   });
 }
