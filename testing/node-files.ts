@@ -24,6 +24,7 @@ export function nodeFiles(root: string): Files {
     copy: (from, to) => copyIn(at(from), to),
     move: async (from, to) => fs.rename(at(from), await newPathIn(root, to)),
     writeText: async (path, text) => fs.writeFile(await newPathIn(root, path), text),
+    appendText: (path, text) => fs.appendFile(at(path), text),
     readBytes: (path) => fs.readFile(at(path)),
     readBase64: (path) => fs.readFile(at(path), 'base64'),
     async sha256(path) {

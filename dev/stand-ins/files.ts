@@ -47,6 +47,7 @@ export const files: Files = {
   copy: async (from, to) => writeBlob(to, await readBlob(from)),
   move: (from, to) => files.copy(from, to).then(() => files.remove(from)),
   writeText: (path, text) => writeBlob(path, new Blob([text])),
+  appendText: async (path, text) => writeBlob(path, new Blob([await readBlob(path), text])),
   readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
   readBase64: async (path) => toBase64(await files.readBytes(path)),
   async sha256(path) {

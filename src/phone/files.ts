@@ -44,6 +44,7 @@ export const files: Files = {
   copy: async (from, to) => fileAt(from).copy(newFileAt(to)),
   move: async (from, to) => fileAt(from).move(newFileAt(to)),
   writeText: async (path, text) => newFileAt(path).write(text),
+  appendText: async (path, text) => fileAt(path).write(text, { append: true }),
   readBytes: async (path) => fileAt(path).bytes(),
   readBase64: async (path) => fileAt(path).base64(),
   sha256: async (path) => fileAt(path).digest('SHA-256'),

@@ -17,6 +17,8 @@ export interface Files {
   move: (from: string, to: string) => Promise<void>;
   /** As UTF-8. */
   writeText: (path: string, text: string) => Promise<void>;
+  /** Adds to the end of a file that `writeText` began. */
+  appendText: (path: string, text: string) => Promise<void>;
   readBytes: (path: string) => Promise<Uint8Array>;
   readBase64: (path: string) => Promise<string>;
   /** In lowercase hexadecimal. */

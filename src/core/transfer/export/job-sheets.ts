@@ -1,0 +1,97 @@
+import type { Material, Recurrence, Task } from '../../db/tables/jobs';
+import { describeRecurrence } from '../../jobs/recurrence';
+import { JOB_STATUS_LABELS } from '../../jobs/status';
+import {
+  count,
+  customer,
+  fromJsonOf,
+  JOB,
+  labelled,
+  LINE,
+  lookUp,
+  named,
+  SIGNATURE,
+  tagsOf,
+  yesNo,
+  type Sheet,
+} from './columns';
+
+const JOB_CUSTOMER = customer(lookUp('jobs', 'customerId', 't.jobId'));
+
+/** Only a series' last stored visit shows its rule, so that importing the file starts one series. */
+const ofLastVisit = (sql: string) => `iif(plan is null or exists (select 1 from jobs
+  where seriesKey = t.seriesKey and visitNumber > t.visitNumber and status <> 'Cancelled'), null, ${sql})`;
+
+export const JOB_SHEETS: Sheet[] = [
+  {
+    name: 'Jobs',
+    table: 'jobs',
+    columns: {
+      ID: 'id',
+      Title: 'title',
+      ...customer(),
+      'Customer phone': lookUp('customers', 'phone', 't.customerId'),
+      'Customer email': lookUp('customers', 'email', 't.customerId'),
+      'Site address': 'siteAddress',
+      Date: 'scheduledOn',
+      Time: 'scheduledTime',
+      Minutes: count('lengthMinutes'),
+      Status: labelled('status', JOB_STATUS_LABELS),
+      Repeats: fromJsonOf(ofLastVisit('plan'), (plan: Recurrence, { format }) =>
+        describeRecurrence({ ...plan, until: null }, format),
+      ),
+      'Repeats until': ofLastVisit("plan ->> 'until'"),
+      'Series ID': 'seriesKey',
+      Notes: 'notes',
+      Tags: tagsOf('jobId'),
+      Invoiced: yesNo('billed'),
+      'No charge': yesNo('noCharge'),
+      Archived: yesNo('archived'),
+      Created: 'createdAt',
+    },
+  },
+  {
+    name: 'Job lines',
+    table: 'jobLines',
+    key: ['jobId', 'position'],
+    columns: {
+      ...JOB,
+      ...JOB_CUSTOMER,
+      ...LINE,
+      'Price includes tax': yesNo(lookUp('jobs', 'pricesIncludeTax', 't.jobId')),
+    },
+  },
+  {
+    name: 'Work orders and reports',
+    table: 'workReports',
+    columns: {
+      ID: 'id',
+      Type: labelled('kind', { workOrder: 'Work order', serviceReport: 'Service report' }),
+      Date: 'date',
+      ...JOB,
+      ...JOB_CUSTOMER,
+      Tasks: fromJsonOf('tasks', (tasks: Task[]) =>
+        tasks.map(({ text, done }) => `${done ? 'Done' : 'To do'}: ${text}`).join('\n'),
+      ),
+      Materials: fromJsonOf('materials', (materials: Material[], { format }) =>
+        materials
+          .map((each) => `${format.quantity(each.quantityMilli)} × ${each.description}`)
+          .join('\n'),
+      ),
+      Minutes: count('minutesSpent'),
+      Notes: 'notes',
+      ...SIGNATURE,
+    },
+  },
+  {
+    name: 'Report photos',
+    table: 'reportPhotos',
+    columns: {
+      ID: 'id',
+      'Report ID': 'reportId',
+      ...named('Job', 'jobs', 'title', lookUp('workReports', 'jobId', 't.reportId')),
+      Caption: 'caption',
+      File: 'filePath',
+    },
+  },
+];

@@ -1,0 +1,176 @@
+import type { InferType } from 'yup';
+import { found, refuse } from '../../base/refusal';
+import { customerSchema, insertCustomers, type ValidCustomer } from '../../contacts/customers';
+import { duplicateKeys } from '../../contacts/duplicate-keys';
+import { findDuplicatesOfEach } from '../../contacts/duplicates';
+import type { Reader, Writer } from '../../db/store';
+import type { JobStatus } from '../../db/tables/jobs';
+import { updateJob } from '../../jobs/job-rows';
+import { insertJobs, jobSchema } from '../../jobs/jobs';
+import { JOB_STATUS_LABELS } from '../../jobs/status';
+import { singleLine } from '../../pricing/lines';
+import { fold } from '../../search/words';
+import { addressReader } from './addresses';
+import { PERSON_ROLES } from './contacts';
+import { lines } from './fields';
+import { checked, type Importer } from './importer';
+import { saveTags, tagsOf } from './labels';
+import { personReader } from './people';
+import { includesTaxByHeading } from './prices';
+import { scheduleOf } from './schedules';
+
+const STATUSES: Record<JobStatus, RegExp> = {
+  Cancelled: /cancel|unsuccessful|lost|declined/,
+  Enquiry: /[ei]nquiry|request|unscheduled|^new|^lead/,
+  InProgress: /progress|^started|underway|ongoing/,
+  Completed: /^complete|^done|^finished|^closed|^invoiced|^paid|invoicing/,
+  Quoted: /quot|estimate/,
+  Scheduled: /scheduled|booked|upcoming|planned|confirmed/,
+};
+
+const ownFields = jobSchema.omit(['customerId']);
+
+interface JobDraft {
+  job: InferType<typeof ownFields>;
+  customer: ValidCustomer;
+  tags: string[];
+  archived: boolean;
+}
+
+type Visit = Pick<JobDraft['job'], 'title' | 'scheduledOn' | 'scheduledTime' | 'siteAddress'>;
+
+const visitKey = (who: string, { title, scheduledOn, scheduledTime, siteAddress }: Visit) =>
+  fold([who, title, scheduledOn, scheduledTime, siteAddress].join('\n'));
+
+/** The saved customer that each job belongs to, by the rules of the duplicate check. */
+async function findCustomers(r: Reader, drafts: JobDraft[]) {
+  const matches = await findDuplicatesOfEach(
+    r,
+    drafts.map(({ customer }) => duplicateKeys(customer)),
+  );
+  return matches.map((each) => each.find((match) => match.customerId)?.customerId ?? undefined);
+}
+
+async function ensureCustomers(w: Writer, drafts: JobDraft[]) {
+  const known = await findCustomers(w, drafts);
+  const unknown = new Map<string | null, ValidCustomer>();
+  for (const { customer } of drafts.filter((_, index) => !known[index])) {
+    const { nameKey } = duplicateKeys(customer);
+    if (!unknown.has(nameKey)) unknown.set(nameKey, customer);
+  }
+  if (unknown.size === 0) return known;
+  await insertCustomers(w, [...unknown.values()]);
+  return findCustomers(w, drafts);
+}
+
+export const jobs: Importer<JobDraft> = {
+  roles: [
+    'title',
+    'description',
+    'time',
+    'date',
+    'status',
+    ...PERSON_ROLES,
+    'amount',
+    'minutes',
+    'repeats',
+    'until',
+    'notes',
+    'tags',
+    'archived',
+  ],
+
+  reader(fields, { profile }) {
+    const personOf = personReader(fields);
+    const siteOf = addressReader(fields, 'site');
+    const billingOf = addressReader(fields, 'billing');
+    const pricesIncludeTax = includesTaxByHeading(fields);
+    return (row) => {
+      const { spare, ...person } = personOf(row);
+      if (!person.name) refuse('A job needs a customer’s name.');
+      const description = fields.value(row, 'description', '\n');
+      const title = fields.text(row, 'title') || description.replace(/\n.*/s, '').slice(0, 80);
+      if (!title) refuse('A job needs a title or a description.');
+      const status = fields.oneOf(row, 'status', STATUSES);
+      const unknownStatus = !status && fields.value(row, 'status');
+      const price = fields.amount(row);
+      const names = [person.name, person.company];
+      return {
+        job: checked(ownFields, {
+          title,
+          status,
+          ...scheduleOf(fields, row, status),
+          siteAddress: siteOf(row, names),
+          notes: lines(
+            description !== title && description,
+            fields.value(row, 'notes', '\n'),
+            unknownStatus && `Status: ${unknownStatus}`,
+          ),
+          lines: price ? [singleLine(title, price, profile.defaultTaxRateId)] : [],
+          pricesIncludeTax,
+        }),
+        customer: checked(customerSchema, {
+          ...person,
+          billingAddress: billingOf(row, names),
+          notes: spare,
+        }),
+        tags: tagsOf(fields, row),
+        archived: fields.isYes(row, 'archived'),
+      };
+    };
+  },
+
+  keysOf: ({ job, customer }) => ({
+    job: visitKey([customer.name, customer.phone, customer.email].join(), job),
+  }),
+
+  async findSaved(r, drafts) {
+    const customerIds = await findCustomers(r, drafts);
+    const saved = await r.db
+      .selectFrom('jobs')
+      .select(['customerId', 'title', 'scheduledOn', 'scheduledTime', 'siteAddress'])
+      .where(
+        'customerId',
+        'in',
+        customerIds.filter((id) => id !== undefined),
+      )
+      .execute();
+    const keys = new Set(saved.map((job) => visitKey(job.customerId, job)));
+    return drafts.map(({ job }, index) =>
+      keys.has(visitKey(customerIds[index] ?? '', job))
+        ? 'This customer already has this job'
+        : undefined,
+    );
+  },
+
+  describe: ({ job, customer }, format) => ({
+    title: job.title,
+    detail: [
+      customer.name,
+      job.scheduledOn && format.date(job.scheduledOn),
+      job.scheduledTime && format.time(job.scheduledTime),
+      job.status ? JOB_STATUS_LABELS[job.status] : null,
+      job.lines[0] ? format.money(job.lines[0].unitCents) : null,
+    ],
+  }),
+
+  async save(w, drafts) {
+    const customerIds = await ensureCustomers(w, drafts);
+    const rows = drafts.map(({ job }, index) => ({
+      ...job,
+      id: w.newId(),
+      customerId: found(customerIds[index], 'customer'),
+      // Finished work from another system was invoiced there.
+      billed: job.status === 'Completed',
+    }));
+    await insertJobs(w, rows);
+    await saveTags(
+      w,
+      'job',
+      rows.map(({ id }) => id),
+      drafts,
+    );
+    for (const { id } of rows.filter((_, index) => drafts[index]?.archived))
+      await updateJob(w, id, { archived: 1 });
+  },
+};
