@@ -51,8 +51,8 @@ test('photos and files are attached, viewed, shared and deleted', async ({
 
   const shared = await app.shared(/^Plan #2/, 'Share');
   expect([shared.name, shared.bytes.toString()]).toEqual(['Plan -2.txt', 'Stopcock under sink']);
-  await app.tap(/^Plan #2/, 'Open');
-  await expect.poll(() => app.openedLinks()).toEqual([expect.stringMatching(/^blob:/)]);
+  // A browser opens a file by downloading it.
+  expect((await app.shared(/^Plan #2/, 'Open')).bytes).toEqual(shared.bytes);
   await app.tap(/^Plan #2/, 'Delete');
   await expect(page.getByText('Plan #2.txt')).toHaveCount(0);
 });

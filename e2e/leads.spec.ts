@@ -174,7 +174,7 @@ test('an enquiry is filled from contacts, reached, noted, quoted and counted', a
   await app.fill({ 'Search leads': 'INES' });
   await listed(1);
 
-  await app.tap('More actions', 'Campaigns', /^Spring flyers/);
+  await app.tap('Organise', 'Campaigns', /^Spring flyers/);
   await app.seesFact('Won value', '$2,400.00');
   await app.seesFact('Win rate', '100%');
   await app.tap('Edit', 'Delete campaign', 'Delete', 'Add campaign');

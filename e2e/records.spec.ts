@@ -113,7 +113,7 @@ test('one search finds people, jobs and documents, and tags group them', async (
 
   await app.tap('Back', 'Back', 'Customers', 'Tag', 'Landlord');
   await expect(app.text('Omar Sample')).toHaveCount(0);
-  await app.tap('More actions', 'Tags', /^Landlord/);
+  await app.tap('Organise', 'Tags', /^Landlord/);
   await app.fill({ Name: 'Agent' });
   await app.tap('Green', 'Save', /^Agent Green/, 'Delete tag', 'Delete');
   await app.sees('No tags yet');

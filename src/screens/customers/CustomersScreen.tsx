@@ -13,9 +13,8 @@ import { Row } from '../../ui/Row';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { ArchivedFilter, TagFilter } from '../records/filters';
-import { useRecordTools } from '../records/RecordSettingsRows';
+import { RecordToolsButton } from '../records/record-tools';
 import { useFilter } from '../records/useFilter';
-import { MenuButton } from '../shared/MenuButton';
 
 export function CustomersScreen() {
   const router = useRouter();
@@ -28,7 +27,7 @@ export function CustomersScreen() {
       place="tab"
       title="Customers"
       scroll={false}
-      actions={<MenuButton title="Customers" options={useRecordTools()} />}
+      actions={<RecordToolsButton />}
       footer={
         <Button
           kind="main"

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../ui/Button';
 import { optionsFrom, Segments } from '../../ui/Choice';
 import { Screen, Toolbar } from '../../ui/Screen';
-import { useRecordTools } from '../records/RecordSettingsRows';
-import { MenuButton } from '../shared/MenuButton';
+import { RecordToolsButton } from '../records/record-tools';
 import { Board } from './board/Board';
 import { LeadList } from './LeadList';
 
@@ -20,7 +19,7 @@ export function LeadsScreen() {
       place="tab"
       title="Leads"
       scroll={false}
-      actions={<MenuButton title="Leads" options={useRecordTools()} />}
+      actions={<RecordToolsButton />}
       footer={
         <Button
           kind="main"

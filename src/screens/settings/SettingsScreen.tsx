@@ -1,6 +1,6 @@
 import { Screen } from '../../ui/Screen';
 import { DataSettingsRows } from '../backup/DataSettingsRows';
-import { RecordSettingsRows } from '../records/RecordSettingsRows';
+import { RecordSettingsRows } from '../records/record-tools';
 import { BusinessSettingsRows } from './BusinessSettingsRows';
 
 export function SettingsScreen() {

@@ -3,11 +3,14 @@ import Archive from 'lucide-react-native/icons/archive';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Merge from 'lucide-react-native/icons/merge';
 import Tag from 'lucide-react-native/icons/tag';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { IconButton } from '../../ui/Button';
+import { useDialog } from '../../ui/Dialog';
 import { Rows, Section } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 
 /** The ways to keep records tidy, for Settings and for the menus above the lists. */
-export function useRecordTools() {
+function useRecordTools() {
   const router = useRouter();
   return [
     { label: 'Campaigns', icon: Megaphone, path: '/campaigns' },
@@ -15,6 +18,12 @@ export function useRecordTools() {
     { label: 'Find duplicates', icon: Merge, path: '/duplicates' },
     { label: 'Archived records', icon: Archive, path: '/settings/archive' },
   ].map(({ path, ...tool }) => ({ ...tool, onPress: () => router.push(path) }));
+}
+
+export function RecordToolsButton() {
+  const dialog = useDialog();
+  const tools = useRecordTools();
+  return <IconButton label="Organise" icon={Ellipsis} onPress={() => dialog.menu('Organise', tools)} />;
 }
 
 export function RecordSettingsRows() {
