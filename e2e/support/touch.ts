@@ -5,6 +5,8 @@ interface Point {
   y: number;
 }
 
+const REST_MS = 200;
+
 /** Puts one finger down, moves it through the points and lifts it, as the browser's own touch. */
 async function trace({ page }: App, [start, ...rest]: Point[]) {
   const session = await page.context().newCDPSession(page);
@@ -12,6 +14,8 @@ async function trace({ page }: App, [start, ...rest]: Point[]) {
   for (const point of rest) {
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
+  // Lifted at speed, the finger makes a fling, and Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(REST_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
