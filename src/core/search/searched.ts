@@ -46,6 +46,7 @@ export async function searched<Table extends keyof Schema>(
   const routes = (await rankTerms(r, Object.entries(via), terms)).filter(
     (route) => route.matches > 0,
   );
+  if (routes.length === 0) return named(sql`(select * from ${from} where rowid = -1)`);
   if (sumBy(routes, (route) => route.matches) >= MANY) {
     const tests = routes.map(({ kind, column, ranked }) =>
       hasAll(kind, ranked, `${table}.${column}`),

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Merge from 'lucide-react-native/icons/merge';
 import Tag from 'lucide-react-native/icons/tag';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { IconButton } from '../../ui/Button';
-import { useDialog } from '../../ui/Dialog';
 import { Rows, Section } from '../../ui/Card';
+import { useDialog } from '../../ui/Dialog';
 import { Row } from '../../ui/Row';
 
 /** The ways to keep records tidy, for Settings and for the menus above the lists. */
@@ -23,7 +23,9 @@ function useRecordTools() {
 export function RecordToolsButton() {
   const dialog = useDialog();
   const tools = useRecordTools();
-  return <IconButton label="Organise" icon={Ellipsis} onPress={() => dialog.menu('Organise', tools)} />;
+  return (
+    <IconButton label="Organise" icon={Ellipsis} onPress={() => dialog.menu('Organise', tools)} />
+  );
 }
 
 export function RecordSettingsRows() {

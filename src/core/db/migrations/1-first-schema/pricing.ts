@@ -32,6 +32,7 @@ export async function createPriceItems(db: Db): Promise<void> {
   await createIndexes(db, 'priceItems', {
     ByName: { on: ['sortName'], unique: true },
     ByUse: { on: ['listed', 'updatedAt'] },
+    ByRate: { on: ['taxRateId'] },
     Listed: { on: ['listed', 'sortName'] },
   });
 }
