@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { page, PAGE_SIZE } from '../db/paging';
 import type { Reader } from '../db/store';
 import type { JobStatus } from '../db/tables/jobs';
-import { matchingIds } from '../search/word-index';
+import { searched } from '../search/searched';
 import { isOpen } from './job-rows';
 
 export interface JobFilter {
@@ -20,15 +20,20 @@ export const isLate = (job: Pick<JobSummary, 'status' | 'scheduledOn'>, today: s
   BOOKED.includes(job.status) && job.scheduledOn !== null && job.scheduledOn < today;
 
 /** What a row in any list of jobs shows. */
-export const jobSummaries = (r: Reader) =>
-  r.db
-    .selectFrom('jobs')
-    .select(['id', 'title', 'siteAddress', 'status', 'dayOrder'])
-    .select(['scheduledOn', 'scheduledTime', 'lengthMinutes'])
-    .select(sql<number>`"plan" is not null`.as('repeats'))
-    .select(
-      sql<string>`(select name from customers where id = jobs.customerId)`.as('customerName'),
-    );
+const SUMMARY = [
+  'id',
+  'title',
+  'siteAddress',
+  'status',
+  'dayOrder',
+  'scheduledOn',
+  'scheduledTime',
+  'lengthMinutes',
+  sql<number>`"plan" is not null`.as('repeats'),
+  sql<string>`(select name from customers where id = jobs.customerId)`.as('customerName'),
+] as const;
+
+export const jobSummaries = (r: Reader) => r.db.selectFrom('jobs').select(SUMMARY);
 
 function statusesOf(show: JobFilter['show']): JobStatus[] {
   if (show === 'Late') return BOOKED;
@@ -36,30 +41,22 @@ function statusesOf(show: JobFilter['show']): JobStatus[] {
   return show ? [show] : [...OPEN, 'Completed', 'Cancelled'];
 }
 
-function filtered(r: Reader, { show, search }: JobFilter) {
-  let query = jobSummaries(r).where('archived', '=', 0);
+/** Grouped by status. Open jobs run from the soonest, and closed ones from the latest. */
+export async function listJobs(r: Reader, { show, search }: JobFilter, after?: JobSummary) {
+  const found = await searched(r, 'jobs', search, { job: 'id', customer: 'customerId' });
+  let query = r.db.selectFrom(found).select(SUMMARY).where('archived', '=', 0);
   if (show === 'Undated') query = query.where('dayOrder', '=', '');
   if (show === 'Late') query = query.where('dayOrder', '>', '').where('dayOrder', '<', r.today);
-  const jobs = matchingIds('job', search);
-  const customers = matchingIds('customer', search);
-  if (!jobs || !customers) return (status: JobStatus) => query.where('status', '=', status);
-  // "+" keeps SQLite from walking every job of the status to find the matches.
-  return (status: JobStatus) =>
-    query
-      .where((eb) => eb('id', 'in', jobs).or('customerId', 'in', customers))
-      .where(sql`+status`, '=', status);
-}
 
-/** Grouped by status. Open jobs run from the soonest, and closed ones from the latest. */
-export async function listJobs(r: Reader, filter: JobFilter, after?: JobSummary) {
-  const withStatus = filtered(r, filter);
-  const statuses = statusesOf(filter.show);
+  const statuses = statusesOf(show);
   const jobs: JobSummary[] = [];
   for (const status of statuses.slice(after ? statuses.indexOf(after.status) : 0)) {
     if (jobs.length >= PAGE_SIZE) break;
     const direction = isOpen({ status }) ? 'asc' : 'desc';
     const from = status === after?.status ? after : undefined;
-    jobs.push(...(await page(withStatus(status), ['dayOrder', 'id'], direction, from)));
+    jobs.push(
+      ...(await page(query.where('status', '=', status), ['dayOrder', 'id'], direction, from)),
+    );
   }
   return jobs.slice(0, PAGE_SIZE);
 }

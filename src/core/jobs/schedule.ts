@@ -1,19 +1,14 @@
-import { sql, type SqlBool } from 'kysely';
 import { type CalendarDate } from '../base/calendar';
 import { fromJson } from '../db/columns';
 import type { Reader } from '../db/store';
 import { jobSummaries, type JobSummary } from './job-list';
 import type { Appointment } from './job-rows';
 import { projectVisits } from './recurrence';
-import type { VisitRef } from './series';
+import { IS_OPEN_VISIT, type VisitRef } from './series';
 import { overlap, type Slot } from './time';
 
 /** A job on the calendar. A projected one has a `visitNumber`, and an id that names no job. */
 export type Visit = JobSummary & VisitRef & { clashes?: boolean };
-
-// Spelt as the partial index has it, or SQLite would not use that.
-const IS_OPEN_VISIT = sql<SqlBool>`seriesKey is not null
-  and status not in ('Completed', 'Cancelled') and archived = 0`;
 
 /** A series with no open visit projects nothing, so archiving that visit pauses it. */
 async function readProjected(r: Reader, days: CalendarDate[]) {

@@ -40,24 +40,34 @@ export function planFrom(
   };
 }
 
-/** Makes later visits follow this one's date and time. Those that were moved alone stay put. */
-export async function shiftSeries(w: Writer, id: string): Promise<void> {
-  const job = await readJobHead(w, id);
-  if (!job.plan) return;
-  // A new time on 28 February must not turn a series on the 31st into one on the 28th.
-  const keepsDay = job.scheduledOn === visitDate(job.plan, job.visitNumber);
-  const plan = keepsDay ? { ...job.plan, time: job.scheduledTime } : planFrom(job, job.plan);
-  await updateJob(w, id, { plan: toJson(plan) });
+const isOnPlan = ({
+  plan,
+  visitNumber,
+  scheduledOn,
+}: Pick<JobHead, 'plan' | 'visitNumber' | 'scheduledOn'>) =>
+  plan !== null && scheduledOn === visitDate(plan, visitNumber);
+
+/** Puts this visit and those after it on a new plan. Any that were moved alone stay put. */
+async function replan(w: Writer, job: JobHead, plan: SeriesPlan): Promise<void> {
+  await updateJob(w, job.id, { seriesKey: job.seriesKey ?? w.newId(), plan: toJson(plan) });
   for (const visit of await readLaterVisits(w, job)) {
     if (!visit.plan) break;
-    const follows =
-      !isBegun(visit) && visit.scheduledOn === visitDate(visit.plan, visit.visitNumber);
+    const follows = isOnPlan(visit) && !isBegun(visit);
     const appointment = {
       scheduledOn: visitDate(plan, visit.visitNumber),
       scheduledTime: plan.time,
     };
     await updateJob(w, visit.id, { plan: toJson(plan), ...(follows && appointment) });
   }
+}
+
+/** Makes later visits follow this one's date and time. */
+export async function shiftSeries(w: Writer, id: string): Promise<void> {
+  const job = await readJobHead(w, id);
+  if (!job.plan) return;
+  // A new time on 28 February must not turn a series on the 31st into one on the 28th.
+  const plan = isOnPlan(job) ? { ...job.plan, time: job.scheduledTime } : planFrom(job, job.plan);
+  await replan(w, job, plan);
 }
 
 /** Starts, changes or stops the repeating from this visit on. */
@@ -80,11 +90,11 @@ export async function setRecurrence(w: Writer, id: string, rule: Recurrence | nu
       refuse('Change how often on the next visit still to do.', 'recurrence.freq');
     }
     // Skips and moves belong to the old dates. They stay as jobs of their own.
-    for (const visit of later) await updateJob(w, visit.id, { seriesKey: null, plan: null });
-    await updateJob(w, id, {
-      seriesKey: job.seriesKey ?? w.newId(),
-      plan: toJson(planFrom(job, rule)),
-    });
+    for (const visit of later) {
+      if (!isOpen(visit) || !isOnPlan(visit))
+        await updateJob(w, visit.id, { seriesKey: null, plan: null });
+    }
+    await replan(w, job, planFrom(job, rule));
   }
   if (!isOpen(job)) await continueSeries(w, await readJobHead(w, id));
 }

@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import { refuse } from '../base/refusal';
 import { fromJson } from '../db/columns';
 import type { Reader, Writer } from '../db/store';
@@ -19,6 +20,21 @@ export interface VisitRef {
 }
 
 type Place = Pick<JobHead, 'seriesKey' | 'visitNumber'>;
+
+// Spelt as the partial index has it, or SQLite would not use that.
+export const IS_OPEN_VISIT = sql<SqlBool>`seriesKey is not null
+  and status not in ('Completed', 'Cancelled') and archived = 0`;
+
+function readEarlierOpenVisit(r: Reader, { seriesKey, visitNumber }: Place) {
+  return r.db
+    .selectFrom('jobs')
+    .select('id')
+    .where(IS_OPEN_VISIT)
+    .where('seriesKey', '=', seriesKey)
+    .where('visitNumber', '<', visitNumber)
+    .limit(1)
+    .executeTakeFirst();
+}
 
 /** The stored visits after this one, in order. */
 export async function readLaterVisits(r: Reader, { seriesKey, visitNumber }: Place) {
@@ -66,6 +82,8 @@ export async function storeVisit(w: Writer, { jobId, visitNumber }: VisitRef): P
 
 /** After a visit is completed or skipped, sees that the next one still to do is stored. */
 export async function continueSeries(w: Writer, job: JobHead): Promise<void> {
+  // A skip in advance stores nothing more. The visit before it will carry the series past it.
+  if (job.status === 'Cancelled' && (await readEarlierOpenVisit(w, job))) return;
   let { plan, visitNumber } = job;
   for (const visit of await readLaterVisits(w, job)) {
     if (visit.visitNumber > visitNumber + 1) break;

@@ -29,15 +29,20 @@ export function logJob(
   });
 }
 
-/** Completing a recurring visit books the next. So does cancelling one, which skips it. */
-export async function setJobStatus(w: Writer, id: string, status: JobStatus): Promise<void> {
+/**
+ * Gives the status that the job had, for Undo. Completing a recurring visit books the next, and so
+ * does cancelling one, which skips it.
+ */
+export async function setJobStatus(w: Writer, id: string, status: JobStatus): Promise<JobStatus> {
   const job = await readJobHead(w, id);
-  if (job.status === status) return;
+  if (job.status === status) return status;
   await updateJob(w, id, { status });
   await logJob(w, job, job.plan && status === 'Cancelled' ? 'Skipped' : JOB_STATUS_LABELS[status]);
-  if (isOpen({ status })) return;
-  await stopTimers(w, id);
-  await continueSeries(w, job);
+  if (!isOpen({ status })) {
+    await stopTimers(w, id);
+    await continueSeries(w, { ...job, status });
+  }
+  return job.status;
 }
 
 async function stopTimers(w: Writer, jobId: string): Promise<void> {

@@ -34,7 +34,7 @@ export function WhenFields({ form }: { form: Form<JobToEdit> }) {
 
   return (
     <>
-      <FormDate form={form} name="scheduledOn" label="Date" none="No date" />
+      <FormDate form={form} name="scheduledOn" label="Date" none="No date" showJobs />
       <Inline gap="md" align="flex-start">
         <Stack fill>
           <FormTime form={form} name="scheduledTime" label="Time" none="Any time" />

@@ -40,14 +40,14 @@ export function useJobActions(job: JobView) {
 
   const setStatus = (next: JobStatus) =>
     run(async (store) => {
-      await store.write(setJobStatus, id, next);
+      const before = await store.write(setJobStatus, id, next);
       if (isOpen({ status: next })) return;
       const following = nextVisit?.scheduledOn
         ? `. Next visit ${format.day(nextVisit.scheduledOn)}`
         : '';
       toast({
         message: `Job ${JOB_STATUS_LABELS[next].toLowerCase()}${following}`,
-        action: { label: 'Undo', onPress: () => run(() => store.write(setJobStatus, id, status)) },
+        action: { label: 'Undo', onPress: () => run(() => store.write(setJobStatus, id, before)) },
       });
     });
   const report =

@@ -34,7 +34,7 @@ export function JobsScreen() {
     <Stack gap="sm">
       <ScheduleCalendar selected={day} onSelect={(date) => setShow(date === day ? 'All' : date)} />
       <Filter<string> label="Show" options={FILTERS} value={show} onChange={setShow} />
-      {day && <DayJobs day={day} title={format.day(day)} empty="No jobs on this day" />}
+      {day && <DayJobs key={day} day={day} title={format.day(day)} empty="No jobs on this day" />}
     </Stack>
   );
   const add = () => router.push(day ? `/job/edit?scheduledOn=${day}` : '/job/edit');

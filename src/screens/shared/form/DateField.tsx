@@ -14,9 +14,11 @@ export interface DateFieldProps extends Labelled {
   /** What having no date means. With it, the date can be cleared. */
   none?: string;
   max?: CalendarDate;
+  /** Marks the days that have jobs. */
+  showJobs?: boolean;
 }
 
-export function DateField({ value, onChange, none, max, ...frame }: DateFieldProps) {
+export function DateField({ value, onChange, none, max, showJobs, ...frame }: DateFieldProps) {
   const { format, today } = useBusiness();
   const [open, setOpen] = useState(false);
   const [month, setMonth] = useState(today);
@@ -45,6 +47,7 @@ export function DateField({ value, onChange, none, max, ...frame }: DateFieldPro
           selected={value}
           onSelect={pick}
           max={max}
+          showJobs={showJobs}
         />
         <Inline wrap>
           <Chip label="Today" onPress={() => pick(today)} />
