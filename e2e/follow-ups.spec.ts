@@ -90,7 +90,7 @@ test('with reminders refused, Home still lists what is due, to snooze or finish'
 
   await app.tap(/^Ask about the leak/);
   await app.fill({ Note: 'Never mind' });
-  await app.tap('Delete follow-up', 'Delete');
+  await app.tap('Delete follow-up', 'Delete follow-up');
   await app.sees('Payments');
   await expect(app.text('Ask about the leak')).toHaveCount(0);
 });

@@ -60,7 +60,7 @@ test('check 3: the duplicate warning lists the customer with that email', async 
   await app.tap('New', 'Lead');
   await app.fill({ Name: 'D. Sample', Email: 'user@example.com' });
   await app.tap('Save');
-  await app.sees('Possible duplicate', /Dana Sample · Customer\s+Same email/);
+  await app.sees('Possible duplicate', 'Dana Sample · Customer · Same email');
 
   await app.tap(/^Open existing/);
   await app.sees('Dana Sample', 'Payments');
@@ -147,7 +147,7 @@ test('an enquiry is filled from contacts, reached, noted, quoted and counted', a
   await app.fill({ Note: 'Gate code 1234' });
   await app.tap('Save', /^Gate code/);
   await app.fill({ Note: 'Gate code 4321' });
-  await app.tap('Save', /^No answer/, 'Delete call', 'Delete');
+  await app.tap('Save', /^No answer/, 'Delete call', 'Delete call');
   await app.sees('Gate code 4321');
   await expect(app.text('No answer')).toHaveCount(0);
 
@@ -177,7 +177,7 @@ test('an enquiry is filled from contacts, reached, noted, quoted and counted', a
   await app.tap('Organise', 'Campaigns', /^Spring flyers/);
   await app.seesFact('Won value', '$2,400.00');
   await app.seesFact('Win rate', '100%');
-  await app.tap('Edit', 'Delete campaign', 'Delete', 'Add campaign');
+  await app.tap('Delete campaign', 'Delete campaign', 'Add campaign');
   await app.fill({ Name: 'Parish magazine', Channel: 'Print' });
   await app.tap('Save');
   await app.sees('Parish magazine', '0 leads · 0 won', '1 lead · 0 won');

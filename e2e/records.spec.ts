@@ -115,6 +115,6 @@ test('one search finds people, jobs and documents, and tags group them', async (
   await expect(app.text('Omar Sample')).toHaveCount(0);
   await app.tap('Organise', 'Tags', /^Landlord/);
   await app.fill({ Name: 'Agent' });
-  await app.tap('Green', 'Save', /^Agent Green/, 'Delete tag', 'Delete');
+  await app.tap('Green', 'Save', /^Agent Green/, 'Delete tag', 'Delete tag');
   await app.sees('No tags yet');
 });

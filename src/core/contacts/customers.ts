@@ -6,7 +6,8 @@ import { toFlag, type Flag } from '../db/columns';
 import { insertMany } from '../db/insert-many';
 import { page } from '../db/paging';
 import type { Reader, Writer } from '../db/store';
-import { addToIndex, matchingIds, reindex } from '../search/word-index';
+import { searched } from '../search/searched';
+import { addToIndex, reindex } from '../search/word-index';
 import { taggedIds } from '../tags/tag-links';
 import {
   addressField,
@@ -84,11 +85,10 @@ export interface CustomerFilter {
   archived?: boolean;
 }
 
-export function listCustomers(r: Reader, filter: CustomerFilter, after?: object) {
+export async function listCustomers(r: Reader, filter: CustomerFilter, after?: object) {
   const { search, tagId, archived = false } = filter;
-  const matches = matchingIds('customer', search);
   let query = r.db
-    .selectFrom('customers')
+    .selectFrom(await searched(r, 'customers', search, { customer: 'id' }))
     .select(['id', 'name', 'sortName', 'company', 'phone', 'email', 'billingAddress'])
     .select((eb) =>
       eb
@@ -98,9 +98,8 @@ export function listCustomers(r: Reader, filter: CustomerFilter, after?: object)
         .where('balanceCents', '<>', eb.lit(0))
         .as('balanceCents'),
     )
-    // "+" keeps SQLite from walking every customer by name to find the few that match.
-    .where(matches || tagId ? sql<Flag>`+archived` : 'archived', '=', toFlag(archived));
-  if (matches) query = query.where('id', 'in', matches);
+    // "+" keeps SQLite from walking every customer by name to find the few with a tag.
+    .where(tagId ? sql<Flag>`+archived` : 'archived', '=', toFlag(archived));
   if (tagId) query = query.where('id', 'in', taggedIds(r, 'customerId', tagId));
   return page(query, ['sortName', 'id'], 'asc', after);
 }

@@ -3,7 +3,7 @@ import { toFlag, type Flag } from '../db/columns';
 import { page } from '../db/paging';
 import type { Reader } from '../db/store';
 import type { LeadStage } from '../db/tables/contacts';
-import { matchingIds } from '../search/word-index';
+import { searched } from '../search/searched';
 import { taggedIds } from '../tags/tag-links';
 import type { CustomerFilter } from './customers';
 
@@ -19,23 +19,17 @@ const nextFollowUp = <Column extends string>(column: Column) =>
     where leadId = leads.id and doneAt is null order by dueOn, dueTime limit 1)`.as(column);
 
 /** Newest first. */
-export function listLeads(r: Reader, filter: LeadFilter, after?: object) {
+export async function listLeads(r: Reader, filter: LeadFilter, after?: object) {
   const { search, stage, tagId, campaignId, archived = false } = filter;
-  const matches = matchingIds('lead', search);
   let query = r.db
-    .selectFrom('leads')
+    .selectFrom(await searched(r, 'leads', search, { lead: 'id' }))
     .select(['id', 'name', 'company', 'phone', 'email', 'notes'])
     .select(['stage', 'estValueCents', 'customerId', 'createdAt'])
     .select([nextFollowUp('dueOn'), nextFollowUp('dueTime')])
     // "+" keeps SQLite from walking every lead by age to find the few that match.
-    .where(
-      matches || tagId || campaignId ? sql<Flag>`+archived` : 'archived',
-      '=',
-      toFlag(archived),
-    );
+    .where(tagId || campaignId ? sql<Flag>`+archived` : 'archived', '=', toFlag(archived));
   if (stage) query = query.where('stage', '=', stage);
   if (campaignId) query = query.where('campaignId', '=', campaignId);
-  if (matches) query = query.where('id', 'in', matches);
   if (tagId) query = query.where('id', 'in', taggedIds(r, 'leadId', tagId));
   return page(query, ['id'], 'desc', after);
 }

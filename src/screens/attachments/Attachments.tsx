@@ -13,6 +13,7 @@ import {
   type Attachment,
 } from '../../core/attachments/attachments';
 import { isPhoto, openFile, shareFile } from '../../core/attachments/stored-files';
+import { localDate } from '../../core/base/calendar';
 import type { Owner } from '../../core/timeline/owner';
 import { useDevice, useFormat } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
@@ -80,7 +81,7 @@ export function Attachments({ owner }: { owner: Owner }) {
               key={file.id}
               icon={FileIcon}
               title={file.name}
-              detail={[fileSize(file.sizeBytes), format.moment(file.createdAt)]}
+              detail={[fileSize(file.sizeBytes), format.date(localDate(new Date(file.createdAt)))]}
               onPress={() => offer(file)}
             />
           ))}

@@ -1,13 +1,7 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import {
-  deleteCampaign,
-  readCampaign,
-  saveCampaign,
-  type CampaignInput,
-} from '../../core/campaigns/campaigns';
+import { useLocalSearchParams } from 'expo-router';
+import { readCampaign, saveCampaign, type CampaignInput } from '../../core/campaigns/campaigns';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
-import { DeleteButton } from '../records/DeleteButton';
 import { FormDate, FormText } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
 
@@ -24,23 +18,9 @@ function StoredCampaignForm({ id }: { id: string }) {
 }
 
 function CampaignForm({ initial }: { initial: CampaignInput }) {
-  const router = useRouter();
   const form = useForm({ initial, save: (store, campaign) => store.write(saveCampaign, campaign) });
   return (
-    <FormScreen
-      form={form}
-      title={initial.id ? 'Edit campaign' : 'New campaign'}
-      actions={
-        <DeleteButton
-          id={initial.id}
-          noun="campaign"
-          consequence="Its leads are kept, with no campaign."
-          command={deleteCampaign}
-          form={form}
-          onDeleted={() => router.dismissTo('/campaigns')}
-        />
-      }
-    >
+    <FormScreen form={form} title={initial.id ? 'Edit campaign' : 'New campaign'}>
       <FormText form={form} name="name" label="Name" autoFocus={!initial.id} />
       <FormText
         form={form}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { readCampaign, winRate } from '../../core/campaigns/campaigns';
+import { deleteCampaign, readCampaign, winRate } from '../../core/campaigns/campaigns';
 import { listLeads } from '../../core/contacts/lead-list';
 import { useFormat } from '../../hooks/app';
 import { usePages, useRead } from '../../hooks/useRead';
@@ -13,6 +13,7 @@ import { Fact } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { LeadRow } from '../leads/LeadRow';
 import { RECORD_KINDS } from '../records/record-routes';
+import { DeleteButton } from '../shared/DeleteButton';
 
 export function CampaignScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -40,11 +41,18 @@ export function CampaignScreen() {
       subtitle={channel ?? undefined}
       scroll={false}
       actions={
-        <IconButton
-          label="Edit"
-          icon={Pencil}
-          onPress={() => router.push(`/campaign/edit?id=${id}`)}
-        />
+        <>
+          <DeleteButton
+            what="campaign"
+            message="Its leads are kept, with no campaign."
+            onDelete={(store) => store.write(deleteCampaign, id)}
+          />
+          <IconButton
+            label="Edit"
+            icon={Pencil}
+            onPress={() => router.push(`/campaign/edit?id=${id}`)}
+          />
+        </>
       }
       footer={
         <Button

@@ -6,8 +6,8 @@ import { useFormat } from '../../hooks/app';
 import { usePages } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { ChipRow } from '../../ui/ChipRow';
 import { Empty } from '../../ui/Empty';
-import { Inline } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen, Toolbar } from '../../ui/Screen';
@@ -39,10 +39,10 @@ export function CustomersScreen() {
     >
       <Toolbar>
         <SearchField label="Search customers" {...search} />
-        <Inline wrap>
+        <ChipRow>
           <TagFilter {...bind('tagId')} />
           <ArchivedFilter {...bind('archived')} />
-        </Inline>
+        </ChipRow>
       </Toolbar>
       <List
         pages={customers}

@@ -7,10 +7,10 @@ import { ownerOf } from '../../core/timeline/owner';
 import { useDevice } from '../../hooks/app';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
+import { ChipRow } from '../../ui/ChipRow';
 import { Chip } from '../../ui/Choice';
-import { Inline } from '../../ui/layout';
-import { DeleteButton } from '../records/DeleteButton';
 import { RecordField } from '../search/RecordField';
+import { DeleteButton } from '../shared/DeleteButton';
 import { FormDate, FormText, FormTime, FormToggle, useField } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
 
@@ -33,6 +33,7 @@ function StoredFollowUpForm({ id }: { id: string }) {
 }
 
 function FollowUpForm({ initial }: { initial: FollowUpInput }) {
+  const { id } = initial;
   const device = useDevice();
   const form = useForm({
     initial,
@@ -51,9 +52,14 @@ function FollowUpForm({ initial }: { initial: FollowUpInput }) {
   return (
     <FormScreen
       form={form}
-      title={initial.id ? 'Edit follow-up' : 'New follow-up'}
+      title={id ? 'Edit follow-up' : 'New follow-up'}
       actions={
-        <DeleteButton id={initial.id} noun="follow-up" command={deleteFollowUp} form={form} />
+        id ? (
+          <DeleteButton
+            what="follow-up"
+            onDelete={(store) => store.write(deleteFollowUp, id).then(form.liftGuard)}
+          />
+        ) : null
       }
     >
       <RecordField label="For" {...owner} />
@@ -64,14 +70,14 @@ function FollowUpForm({ initial }: { initial: FollowUpInput }) {
         kind="paragraph"
         placeholder="Call about the quote"
       />
-      <Inline wrap>
+      <ChipRow>
         {quickTimes(device.now()).map(({ label, due }) => (
           <Chip key={label} label={label} onPress={() => setDue(due)} />
         ))}
-      </Inline>
+      </ChipRow>
       <FormDate form={form} name="dueOn" label="Date" />
       <FormTime form={form} name="dueTime" label="Time" />
-      {initial.id ? <FormToggle form={form} name="done" label="Done" /> : null}
+      {id ? <FormToggle form={form} name="done" label="Done" /> : null}
     </FormScreen>
   );
 }

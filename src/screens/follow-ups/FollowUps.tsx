@@ -9,8 +9,8 @@ import { useAction } from '../../hooks/useAction';
 import { usePages } from '../../hooks/useRead';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
+import { ChipRow } from '../../ui/ChipRow';
 import { Chip } from '../../ui/Choice';
-import { Inline } from '../../ui/layout';
 import { InlineList } from '../../ui/List';
 import { FollowUpRow } from './FollowUpRow';
 
@@ -40,11 +40,11 @@ export function FollowUps({ owner }: { owner: Owner }) {
         renderRow={(followUp) => <FollowUpRow followUp={followUp} />}
         empty={<></>}
       />
-      <Inline wrap>
+      <ChipRow>
         {quickTimes(device.now()).map(({ label }) => (
           <Chip key={label} label={label} onPress={() => add(label)} />
         ))}
-      </Inline>
+      </ChipRow>
     </Section>
   );
 }

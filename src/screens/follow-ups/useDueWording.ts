@@ -14,7 +14,7 @@ export function useDueWording() {
     const days = daysBetween(today, due.dueOn);
     const day =
       NEAR_DAYS[days] ?? (Math.abs(days) > FAR_DAYS ? format.date : format.day)(due.dueOn);
-    const when = `${day}, ${format.time(due.dueTime)}`;
+    const when = days < 0 ? day : `${day}, ${format.time(due.dueTime)}`;
     const isOverdue = dueMoment(due) < now();
     return { text: isOverdue ? `Overdue · ${when}` : when, isOverdue };
   };

@@ -1,8 +1,8 @@
 import { listCampaigns } from '../../core/campaigns/campaigns';
 import { listLeads, type LeadFilter } from '../../core/contacts/lead-list';
 import { usePages, useRead } from '../../hooks/useRead';
+import { ChipRow } from '../../ui/ChipRow';
 import { Empty } from '../../ui/Empty';
-import { Inline } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
@@ -18,12 +18,12 @@ export function LeadList() {
     <>
       <Toolbar>
         <SearchField label="Search leads" {...search} />
-        <Inline wrap>
+        <ChipRow>
           <MenuFilter label="Stage" options={STAGE_OPTIONS} {...bind('stage')} />
           <TagFilter {...bind('tagId')} />
           <MenuFilter label="Campaign" options={campaigns} {...bind('campaignId')} />
           <ArchivedFilter {...bind('archived')} />
-        </Inline>
+        </ChipRow>
       </Toolbar>
       <List
         pages={usePages(listLeads, filter)}

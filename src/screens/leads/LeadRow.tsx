@@ -36,7 +36,7 @@ export function LeadRow({ lead }: { lead: LeadSummary }) {
   return (
     <Row
       title={name}
-      detail={[leadAge(createdAt, today), notes ?? company ?? phone ?? email]}
+      detail={[notes ?? company ?? phone ?? email, leadAge(createdAt, today)]}
       value={estValueCents ? format.money(estValueCents) : null}
       badge={<Badge label={stage} tone={STAGE_TONES[stage]} />}
       onPress={() => router.push(`/lead/${id}`)}

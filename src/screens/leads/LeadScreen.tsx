@@ -46,7 +46,7 @@ export function LeadScreen() {
   const [tab, setTab] = useState<Tab>('Timeline');
   if (!lead) return <Screen title="" />;
 
-  const { name, company, stage, customerId, createdAt } = lead;
+  const { name, stage, customerId, createdAt } = lead;
   const TabContent = TABS[tab];
   const merge = () => router.push(mergePath({ kind: 'lead', id }));
   const actions = (
@@ -77,7 +77,7 @@ export function LeadScreen() {
   return (
     <Screen
       title={name}
-      subtitle={`${company ?? 'Lead'} · ${leadAge(createdAt, today)}`}
+      subtitle={`Lead · ${leadAge(createdAt, today)}`}
       actions={actions}
       footer={footer}
     >
@@ -102,11 +102,11 @@ export function LeadScreen() {
 
 function Details({ lead }: { lead: Lead }) {
   const { format } = useBusiness();
-  const { id, notes, estValueCents, phone, email, address, source, campaignName } = lead;
+  const { id, notes, estValueCents, company, phone, email, address, source, campaignName } = lead;
   return (
     <Card>
       {notes ? <Text variant="strong">{notes}</Text> : null}
-      <Text>{[phone, email, address].filter(Boolean).join('\n')}</Text>
+      <Text>{[company, phone, email, address].filter(Boolean).join('\n')}</Text>
       <Fact label="Estimated value" value={estValueCents ? format.money(estValueCents) : null} />
       <Fact label="Source" value={source} />
       <Fact label="Campaign" value={campaignName} />

@@ -3,11 +3,11 @@ import type { Store } from '../../core/db/store';
 import { addNote, deleteNote, editNote, readNote, type NoteInput } from '../../core/timeline/notes';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
+import { ChipRow } from '../../ui/ChipRow';
 import { Chip } from '../../ui/Choice';
-import { Inline } from '../../ui/layout';
+import { DeleteButton } from '../shared/DeleteButton';
 import { FormText } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
-import { DeleteButton } from './DeleteButton';
 
 const WORDING = {
   note: { title: 'Add note', label: 'Note' },
@@ -65,15 +65,22 @@ function NoteForm({ id, initial, save }: NoteFormProps) {
     <FormScreen
       form={form}
       title={id ? `Edit ${type}` : title}
-      actions={<DeleteButton id={id} noun={type} command={deleteNote} form={form} />}
+      actions={
+        id ? (
+          <DeleteButton
+            what={type}
+            onDelete={(store) => store.write(deleteNote, id).then(form.liftGuard)}
+          />
+        ) : null
+      }
     >
       <FormText form={form} name="summary" label={label} kind="paragraph" autoFocus={!id} />
       {type === 'call' && !id && (
-        <Inline wrap>
+        <ChipRow>
           {CALL_OUTCOMES.map((outcome) => (
             <Chip key={outcome} label={outcome} onPress={() => startWith(outcome)} />
           ))}
-        </Inline>
+        </ChipRow>
       )}
     </FormScreen>
   );

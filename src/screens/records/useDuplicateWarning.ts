@@ -32,13 +32,11 @@ export function useDuplicateWarning() {
 
     const choice = await dialog.choose({
       title: 'Possible duplicate',
-      message: matches
-        .map((match) => `${match.name} · ${standingOf(match)}\n${describeMatch(match.fields)}`)
-        .join('\n\n'),
+      message: 'You may already have this person.',
       options: [
         ...matches.map((match) => ({
           label: 'Open existing',
-          detail: [match.name, match.phone ?? match.email].filter(Boolean).join(' · '),
+          detail: `${match.name} · ${standingOf(match)} · ${describeMatch(match.fields)}`,
           icon: RECORD_KINDS[match.kind].icon,
           path: recordPath(asOwner(match)),
         })),

@@ -4,7 +4,7 @@ import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { optionsFrom } from '../../ui/Choice';
 import { useColors } from '../../ui/theme';
-import { DeleteButton } from '../records/DeleteButton';
+import { DeleteButton } from '../shared/DeleteButton';
 import { FormChoice, FormText } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
 import { COLOR_NAMES, TAG_TONES } from './TagBadges';
@@ -20,6 +20,7 @@ function StoredTagForm({ id }: { id: string }) {
 }
 
 function TagForm({ initial }: { initial: TagInput }) {
+  const { id } = initial;
   const colors = useColors();
   const form = useForm({ initial, save: (store, tag) => store.write(saveTag, tag) });
   const options = optionsFrom(COLOR_NAMES).map((option) => ({
@@ -29,18 +30,18 @@ function TagForm({ initial }: { initial: TagInput }) {
   return (
     <FormScreen
       form={form}
-      title={initial.id ? 'Edit tag' : 'New tag'}
+      title={id ? 'Edit tag' : 'New tag'}
       actions={
-        <DeleteButton
-          id={initial.id}
-          noun="tag"
-          consequence="It comes off every record that has it."
-          command={deleteTag}
-          form={form}
-        />
+        id ? (
+          <DeleteButton
+            what="tag"
+            message="It comes off every record that has it."
+            onDelete={(store) => store.write(deleteTag, id).then(form.liftGuard)}
+          />
+        ) : null
       }
     >
-      <FormText form={form} name="label" label="Name" autoFocus={!initial.id} />
+      <FormText form={form} name="label" label="Name" autoFocus={!id} />
       <FormChoice form={form} name="color" label="Colour" options={options} />
     </FormScreen>
   );
