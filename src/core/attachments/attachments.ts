@@ -7,7 +7,11 @@ import type { StoredFile } from './stored-files';
 
 export type Attachment = Awaited<ReturnType<typeof listAttachments>>[number];
 
-export async function attachFiles(w: Writer, owner: Owner, files: StoredFile[]): Promise<void> {
+export async function attachFiles(
+  w: Writer,
+  owner: Owner,
+  files: readonly StoredFile[],
+): Promise<void> {
   const columns = await columnsFor(w, owner);
   const rows = files.map((file) => ({ ...file, ...columns, id: w.newId(), createdAt: w.now }));
   await insertMany(w.db, 'attachments', rows);

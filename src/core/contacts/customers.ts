@@ -28,7 +28,6 @@ export const customerSchema = object({
 export type ValidCustomer = InferType<typeof customerSchema>;
 export type CustomerInput = Partial<ValidCustomer> & { id?: string };
 export type Customer = Awaited<ReturnType<typeof readCustomer>>;
-export type CustomerSummary = Awaited<ReturnType<typeof listCustomers>>[number];
 
 function customerColumns(w: Writer, customer: ValidCustomer) {
   const { billingAddress, taxId, taxRateId } = customer;

@@ -11,6 +11,19 @@ export interface DuplicatePair {
   fields: MatchField[];
 }
 
+const CURRENT = [
+  sql`select * from customers where +archived = 0`,
+  sql`select * from leads where +archived = 0 and +customerId is null`,
+];
+
+function oldestSharing(field: MatchField) {
+  const key = sql.ref(`${field}Key`);
+  const sharers = CURRENT.map(
+    (records) => sql`select id from (${records}) where ${key} = newer.${key}`,
+  );
+  return sql`(select min(id) from (${sql.join(sharers, sql` union all `)}))`;
+}
+
 /**
  * Saved records that match, newest first. Each is paired only with the oldest that shares its
  * email, phone or name, so ten copies make nine pairs. A converted lead counts as its customer.
@@ -18,28 +31,31 @@ export interface DuplicatePair {
 export async function listDuplicatePairs(
   r: Reader,
   fields: readonly MatchField[] = MATCH_FIELDS,
-  after?: { id: string },
+  after?: DuplicatePair,
 ): Promise<DuplicatePair[]> {
-  const pairsByField = fields.map((field) => {
-    const key = sql.ref(`${field}Key`);
-    const current = sql`select id, ${key} as key from customers where ${key} is not null and +archived = 0
-      union all
-      select id, ${key} from leads where ${key} is not null and +archived = 0 and +customerId is null`;
-    return sql`select id as newerId, olderId from (${current})
-      join (select key, min(id) as olderId from (${current}) group by key having count(*) > 1) using (key)
-      where id <> olderId`;
-  });
-  const { rows } = await sql<{ id: string; newerId: string; olderId: string }>`
-    select newerId || olderId as id, newerId, olderId from (${sql.join(pairsByField, sql` union `)})
-    where ${after ? sql`id < ${after.id}` : sql`true`}
-    order by id desc limit ${sql.lit(PAGE_SIZE)}`.execute(r.db);
+  const newestPage = sql`order by newerId desc, olderId desc limit ${sql.lit(PAGE_SIZE)}`;
+  const beyond = after
+    ? sql`newerId <= ${after.newer.id} and newerId || olderId < ${after.id}`
+    : sql`true`;
+  // Each part stops at a page, so a book full of duplicates is not read to its end.
+  const parts = fields.flatMap((field) =>
+    CURRENT.map(
+      (records) => sql`select * from (
+        select id as newerId, ${oldestSharing(field)} as olderId from (${records}) as newer
+        where olderId < newerId and ${beyond} ${newestPage})`,
+    ),
+  );
+  const { rows } = await sql<{ newerId: string; olderId: string }>`
+    ${sql.join(parts, sql` union `)} ${newestPage}`.execute(r.db);
   if (rows.length === 0) return [];
 
   const ids = rows.flatMap(({ newerId, olderId }) => [newerId, olderId]);
   const candidates = await selectCandidates(r, sql`id in (${sql.join(ids)})`);
   const byId = new Map(candidates.map((candidate) => [candidate.id, candidate]));
-  return rows.flatMap(({ id, newerId, olderId }) => {
+  return rows.flatMap(({ newerId, olderId }) => {
     const [older, newer] = [byId.get(olderId), byId.get(newerId)];
-    return older && newer ? { id, older, newer, fields: matchingFields(older, newer) } : [];
+    return older && newer
+      ? { id: newerId + olderId, older, newer, fields: matchingFields(older, newer) }
+      : [];
   });
 }

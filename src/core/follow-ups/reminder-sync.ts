@@ -6,7 +6,7 @@ import { followUpSubject, openFollowUps } from './follow-up-list';
 import { dueMoment } from './times';
 
 /** iOS holds 64 pending notifications. Later ones are added as these pass. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 
 export async function readReminders(r: Reader, now: Date): Promise<Reminder[]> {
   const wallTime = now.toTimeString().slice(0, 5);

@@ -23,7 +23,7 @@ const JOB_HEAD = sql`title as name, 0 as merged,
   (select name from customers where id = jobs.customerId) as detail`;
 
 /** Leads, customers or jobs in the one shape that they share. */
-export function recordHeads(r: Reader, kind: RecordKind) {
+function recordHeads(r: Reader, kind: RecordKind) {
   const heads = sql<RecordHead>`(select ${sql.lit(kind)} as kind, id, archived,
     ${kind === 'job' ? JOB_HEAD : CONTACT_HEAD} from ${sql.table(`${kind}s`)})`;
   return r.db.selectFrom(heads.as('heads')).selectAll();

@@ -6,7 +6,7 @@ import { columnsFor, type ContactOwner } from './owner';
 import { logActivity } from './timeline';
 
 /** The entries that the user writes, and so may change. The app writes all the others. */
-export const NOTE_TYPES = ['note', 'call'] as const;
+const NOTE_TYPES = ['note', 'call'] as const;
 
 const noteSchema = object({
   type: string().oneOf(NOTE_TYPES).required(),
