@@ -70,6 +70,29 @@ test('records are archived, restored and deleted', async ({ app }) => {
   await app.sees('No archived leads');
 });
 
+test('a job takes tags and files, and is archived and deleted with them', async ({ app }) => {
+  await app.seed(async (book) =>
+    book.write(saveJob, { customerId: await book.customer(), title: 'Fit tap' }),
+  );
+  await app.open('/customers');
+  await app.tap(/^Dana Sample/, /^Job added/, 'Add tags');
+  await app.fill({ 'New tag': 'Warranty' });
+  await app.tap('Done');
+  await app.pick('Add file', {
+    name: 'manual.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('1'),
+  });
+  await app.sees('Warranty', 'manual.txt');
+
+  await app.tap('More actions', 'Archive');
+  await app.sees(/^This job is archived/);
+  await app.tap('More actions', 'Delete');
+  await app.sees(/^This also deletes 1 attachment\./);
+  await app.tap('Delete permanently');
+  await app.sees('Job deleted', 'Payments');
+});
+
 test('one search finds people, jobs and documents, and tags group them', async ({ app }) => {
   await app.seed(async (book) => {
     const customerId = await book.customer('Zoë Müller', {

@@ -8,7 +8,7 @@ import { page } from '../db/paging';
 import type { Reader, Writer } from '../db/store';
 import { searched } from '../search/searched';
 import { addToIndex, reindex } from '../search/word-index';
-import { taggedIds } from '../tags/tag-links';
+import { isRareTag, taggedIds } from '../tags/tag-links';
 import {
   addressField,
   contactColumns,
@@ -86,6 +86,7 @@ export interface CustomerFilter {
 
 export async function listCustomers(r: Reader, filter: CustomerFilter, after?: object) {
   const { search, tagId, archived = false } = filter;
+  const hasRareTag = tagId !== undefined && (await isRareTag(r, tagId));
   let query = r.db
     .selectFrom(await searched(r, 'customers', search, { customer: 'id' }))
     .select(['id', 'name', 'sortName', 'company', 'phone', 'email', 'billingAddress'])
@@ -97,8 +98,14 @@ export async function listCustomers(r: Reader, filter: CustomerFilter, after?: o
         .where('balanceCents', '<>', eb.lit(0))
         .as('balanceCents'),
     )
-    // "+" keeps SQLite from walking every customer by name to find the few with a tag.
-    .where(tagId ? sql<Flag>`+archived` : 'archived', '=', toFlag(archived));
-  if (tagId) query = query.where('id', 'in', taggedIds(r, 'customerId', tagId));
+    // "+" rules an index out. A rare tag's customers are sorted; a common one's are met by name.
+    .where(hasRareTag ? sql<Flag>`+archived` : 'archived', '=', toFlag(archived));
+  if (tagId) {
+    query = query.where(
+      hasRareTag ? 'id' : sql<string>`+id`,
+      'in',
+      taggedIds(r, 'customerId', tagId),
+    );
+  }
   return page(query, ['sortName', 'id'], 'asc', after);
 }

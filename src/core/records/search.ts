@@ -21,6 +21,8 @@ export interface Hit {
   context: string | null;
   address: string | null;
   phoneOrEmail: string | null;
+  /** What a lead was converted to. */
+  customerId?: string | null;
   /** A job's day. */
   date: string | null;
 }
@@ -47,7 +49,7 @@ const JOB_COLUMNS = `id, title as name, (select name from customers where id = c
 // Whole words come first, but job titles repeat so often that the newest matter more.
 const FIRST_MATCHES = {
   customer: firstMatches('customer', contactColumns('billingAddress')),
-  lead: firstMatches('lead', contactColumns('address')),
+  lead: firstMatches('lead', `customerId, ${contactColumns('address')}`),
   job: firstMatches('job', JOB_COLUMNS, 'desc'),
   document: firstMatches('document', 'id'),
 };

@@ -43,6 +43,14 @@ export async function copyTags(w: Writer, from: Owner, to: Owner): Promise<void>
     .execute();
 }
 
+const MANY_LINKS = 500;
+
+/** Few enough records have it that a list can gather and sort them all. */
+export async function isRareTag(r: Reader, tagId: string): Promise<boolean> {
+  const links = r.db.selectFrom('tagLinks').select('tagId').where('tagId', '=', tagId);
+  return !(await links.limit(1).offset(MANY_LINKS).executeTakeFirst());
+}
+
 /** A subquery for the leads, customers or jobs that have a tag. */
 export const taggedIds = (r: Reader, column: 'leadId' | 'customerId' | 'jobId', tagId: string) =>
   r.db.selectFrom('tagLinks').select(`${column} as id`).where('tagId', '=', tagId);

@@ -12,6 +12,7 @@ const EACH_KIND = 10;
 interface RecordSearchProps<Kind> {
   label: string;
   kinds: Kind[];
+  /** Leaves out this record, and any lead that was converted to it. */
   exceptId?: string;
   autoFocus?: boolean;
   onPick: (record: { kind: Kind; id: string }) => void;
@@ -25,7 +26,9 @@ export function RecordSearch<Kind extends RecordKind>({
   ...field
 }: RecordSearchProps<Kind>) {
   const [text, setText] = useState('');
-  const hits = useRead(searchRecords, text, kinds, EACH_KIND)?.filter(({ id }) => id !== exceptId);
+  const hits = useRead(searchRecords, text, kinds, EACH_KIND)?.filter(
+    ({ id, customerId }) => (customerId ?? id) !== exceptId,
+  );
   return (
     <>
       <SearchField {...field} value={text} onChange={setText} />
