@@ -48,9 +48,13 @@ export class App {
     const result = await fill(book);
     await book.close();
     makePortable(databasePath);
+    await this.startWith(databasePath);
+    return result;
+  }
+
+  async startWith(databasePath: string) {
     await this.page.route('/starting-book', (route) => route.fulfill({ path: databasePath }));
     await this.page.addInitScript(() => localStorage.setItem('startingBook', '/starting-book'));
-    return result;
   }
 
   /** A button, tab, chip or switch by its whole name, or by a pattern. */
