@@ -1,0 +1,53 @@
+import { mkdirSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { sampleBook } from '../bench/sample/cache';
+import { buildForBrowser, openProduction } from '../bench/screens/production';
+import { show } from '../testing/in-page';
+import { screensOf } from '../testing/screens';
+
+/** With no options, redraws the manual's pictures from the demo book. */
+
+const IN_THE_MANUAL =
+  'home|pipeline|customer|jobs|job|work-report|invoice|preview|sales-report|backup';
+
+const { values: options } = parseArgs({
+  options: {
+    only: { type: 'string', default: `^(${IN_THE_MANUAL})$` },
+    out: { type: 'string', default: 'docs/images' },
+    width: { type: 'string', default: '390' },
+    height: { type: 'string', default: '844' },
+    book: { type: 'string' },
+    dark: { type: 'boolean' },
+    'large-text': { type: 'boolean' },
+    'skip-build': { type: 'boolean' },
+  },
+});
+
+// A browser has no system text size, so this scales the type as a phone at 200% would.
+const LARGE_TEXT = `for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+  for (const [property, largest] of [['fontSize', 20], ['lineHeight', 26]]) {
+    const size = parseFloat(style?.[property]);
+    if (size > 12) style[property] = size * (size > largest ? 1.3 : 2) + 'px';
+  }
+}`;
+
+async function main() {
+  if (!options['skip-build']) buildForBrowser();
+  const book = options.book ?? (await sampleBook('demo', 1));
+  const screens = Object.entries(screensOf(book)).filter(([name]) =>
+    new RegExp(options.only).test(name),
+  );
+  const { page, close } = await openProduction(book, { scale: 1.5 });
+  await page.setViewportSize({ width: Number(options.width), height: Number(options.height) });
+  await page.emulateMedia({ colorScheme: options.dark ? 'dark' : 'light' });
+  if (options['large-text']) await page.evaluate(LARGE_TEXT);
+
+  mkdirSync(options.out, { recursive: true });
+  for (const [name, url] of screens) {
+    await show(page, url);
+    await page.screenshot({ path: `${options.out}/${name}.png` });
+  }
+  await close();
+}
+
+void main();
