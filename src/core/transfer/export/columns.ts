@@ -1,3 +1,4 @@
+import { shortDecimal } from '../../base/decimal';
 import type { Format } from '../../base/format';
 import { QUANTITY_DECIMALS } from '../../base/money';
 import { fromJson, type Json } from '../../db/columns';
@@ -73,7 +74,9 @@ export const tagsOf = (owner: string) => `(select group_concat(label, char(10) o
 export const LINE = {
   Line: count('position + 1'),
   Description: 'description',
-  Quantity: worked('quantityMilli', (milli: number) => decimal(milli, QUANTITY_DECIMALS)),
+  Quantity: worked('quantityMilli', (milli: number) => ({
+    number: shortDecimal(milli, QUANTITY_DECIMALS),
+  })),
   'Unit price': money('unitCents'),
   Amount: fromJsonOf(
     "json_object('unitCents', unitCents, 'quantityMilli', quantityMilli)",

@@ -14,11 +14,12 @@ const PARTS = Object.entries(ADDRESS_PARTS).map(([part, words]) => ({
 const OWNER = new RegExp(
   `^(?:customer|client|job)?(?!postalcode|postcode|postleit|pobox|postalzip)(?:(${BILLING})|(${SITE})|(business|work|home|other))`,
 );
+const TOWN_LINE: Part[] = ['leadingCode', 'town', 'region', 'code'];
 const NUMBERED = /^address(\d)[a-z]/;
 
 /** A file may hold several addresses side by side: billing and site, or work and home. */
 function groupColumns({ table, mapping }: Fields) {
-  const groups = new Map<string, { column: number; part: Part }[]>();
+  const groups = new Map<string, { column: number; part: Part; line: number }[]>();
   let name = 'plain';
   for (const column of columnsOf(mapping, 'address')) {
     const heading = squash(table.headings[column] ?? '');
@@ -27,8 +28,13 @@ function groupColumns({ table, mapping }: Fields) {
     const named =
       (billing && 'billing') ?? (site && 'site') ?? place ?? NUMBERED.exec(heading)?.[1];
     // A bare "City" or "Address 2" goes with the street before it.
-    name = named ?? (part === 'street' && !/[2-9]|apt|suite|unit/.test(heading) ? 'plain' : name);
-    groups.set(name, [...(groups.get(name) ?? []), { column, part }]);
+    name = named ?? (part === 'street' && !/[2-9]/.test(heading) ? 'plain' : name);
+    const line = Number(/\d$/.exec(heading)?.[0] ?? 1);
+    const group = [...(groups.get(name) ?? []), { column, part, line }];
+    groups.set(
+      name,
+      group.sort((a, b) => a.line - b.line),
+    );
   }
   return groups;
 }
@@ -38,9 +44,9 @@ function compose(pieces: Piece[]): string {
   if (whole) return whole.text;
   const textsOf = (...parts: Part[]) =>
     pieces.filter(({ part }) => parts.includes(part)).map(({ text }) => text);
-  const street = textsOf('street', 'number');
+  const street = [...textsOf('street', 'number'), ...textsOf('unit')];
   if (textsOf('number').length > 0) street.splice(0, 2, street.slice(0, 2).join(' '));
-  const town = textsOf('town');
+  const town = TOWN_LINE.flatMap((part) => textsOf(part));
   const isRepeated = town.length > 1 && town.every((text) => street.join().includes(text));
   return [...street, !isRepeated && town.join(' '), ...textsOf('country')]
     .filter(Boolean)
@@ -66,7 +72,8 @@ export function addressReader(fields: Fields, wanted: 'billing' | 'site') {
           ({ part, text }) =>
             text && !(part === 'street' && names.includes(text) && !/^\d/.test(text)),
         );
-      if (pieces.some(({ part }) => part === 'street' || part === 'whole')) return compose(pieces);
+      if (pieces.some(({ part }) => part !== 'country' && !TOWN_LINE.includes(part)))
+        return compose(pieces);
       streetless ||= compose(pieces);
     }
     return streetless;

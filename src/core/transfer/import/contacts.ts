@@ -9,7 +9,7 @@ import type { Reader } from '../../db/store';
 import type { LeadStage } from '../../db/tables/contacts';
 import { rateLabel } from '../../settings/tax-rates';
 import { addressReader } from './addresses';
-import { lines, type Fields } from './fields';
+import { lines, provenanceOf, type Fields } from './fields';
 import { checked, type Importer } from './importer';
 import { saveTags, tagsOf } from './labels';
 import { personReader } from './people';
@@ -47,11 +47,9 @@ function contactReader(fields: Fields) {
     if (!name) refuse('There is no name or company.');
     const notes = lines(fields.value(row, 'notes', '\n'), spare);
     const contact = { name, company, phone, email, notes };
-    const created = fields.own(row, 'Created');
     const extras: Extras = {
       tags: tagsOf(fields, row),
-      archived: fields.isYes(row, 'archived'),
-      createdAt: created && new Date(created).toJSON() === created ? created : null,
+      ...provenanceOf(fields, row),
       keys: duplicateKeys(contact),
     };
     return { contact, address: addressOf(row, [name, company]), extras };

@@ -34,7 +34,7 @@ export function settleConventions(table: Table, mapping: Mapping, answers: Parti
   const dates = valuesOf('date', 'until', 'endDate');
   const amounts = valuesOf('amount');
   const dateOrder = settle(dates, orderShownBy);
-  const decimalMark = settle(amounts, markShownBy);
+  const decimalMark = table.isOwnExport ? '.' : settle(amounts, markShownBy);
 
   const doubts: Doubts = {
     dateOrder: dateOrder ? undefined : dates.find(needsOrder),

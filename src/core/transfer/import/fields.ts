@@ -1,5 +1,6 @@
 import { parseDecimal } from '../../base/decimal';
 import { refuse } from '../../base/refusal';
+import type { Provenance } from '../../contacts/contact-fields';
 import type { Conventions } from './conventions';
 import { parseDate } from './dates';
 import { columnsOf, squash, type Mapping } from './headings';
@@ -75,6 +76,14 @@ export function fieldsOf(
     /** A column that only this app's own exports are trusted to have. */
     own: ({ cells }: Row, heading: string) =>
       (table.isOwnExport && cells[table.headings.indexOf(heading)]) || null,
+  };
+}
+
+export function provenanceOf(fields: Fields, row: Row): Provenance {
+  const created = fields.own(row, 'Created');
+  return {
+    archived: fields.isYes(row, 'archived'),
+    createdAt: created && new Date(created).toJSON() === created ? created : null,
   };
 }
 

@@ -1,5 +1,5 @@
 import { fold } from '../../search/words';
-import { BESIDE_THE_POINT, FILLER, MEANINGS, type Role } from './vocabulary';
+import { FILLER, MEANINGS, type Role } from './vocabulary';
 
 /** The role of each column, or null for one that is left out. */
 export type Mapping = (Role | null)[];
@@ -33,63 +33,6 @@ export const looksLikeEmail = (cell: string) => /\S@\S+\.\S/.test(cell);
 export const looksLikePhone = (cell: string) =>
   /^'?\+?(?:[ ()/-]*\d){7,15}$|^\d{3}\.\d{3}\.\d{4}$/.test(cell) &&
   !/^\d{4}-\d\d-\d\d$|^\d\d?[/-]\d\d?[/-]\d{4}$/.test(cell);
-
-/** `examples` has a value from each column, for a heading such as "Contact" that could be anything. */
-export function guessMapping(
-  headings: string[],
-  examples: string[],
-  roles: readonly Role[],
-): Mapping {
-  const mapping = headings.map((heading, column) => {
-    const role = roleOf(heading, roles);
-    const example = examples[column] ?? '';
-    if (heading && role !== 'contact' && role !== 'name') return role;
-    if (looksLikePhone(example) && roles.includes('phone') && role !== 'name') return 'phone';
-    if (looksLikeEmail(example) && roles.includes('email') && role !== 'name') return 'email';
-    return role;
-  });
-  // "Customer #" and "Job #" read as "customer" and "job" once punctuation is gone.
-  headings.forEach((heading, column) => {
-    if (heading.includes('#') && /^(name|title|item|amount)$/.test(mapping[column] ?? ''))
-      mapping[column] = null;
-  });
-
-  const has = (role: Role) => mapping.includes(role);
-  const [first, second] = columnsOf(mapping, 'name');
-  if (
-    first !== undefined &&
-    has('firstName') !== has('lastName') &&
-    /^n[a-z]{2,5}$/.test(squash(headings[first] ?? ''))
-  ) {
-    // Beside a surname alone, a bare "Name" is the other half, as "Nom" is beside "Prénom".
-    mapping[first] = has('lastName') ? 'firstName' : 'lastName';
-  } else if (second !== undefined && roles.includes('contact') && !has('contact')) {
-    mapping[second] = 'contact';
-  } else if (first === undefined && has('contact') && has('firstName')) {
-    mapping[mapping.indexOf('contact')] = 'name';
-  }
-
-  for (const role of roles) {
-    const { many, hint } = MEANINGS[role];
-    const columns = columnsOf(mapping, role);
-    const best = columns.find((column) => examples[column]) ?? columns[0];
-    if (!many) for (const column of columns) if (column !== best) mapping[column] = null;
-    if (!hint || [role, ...(STAND_INS[role] ?? [])].some(has)) continue;
-    const hinted = headings
-      .map(squash)
-      .findIndex(
-        (text, column) => !mapping[column] && hint.test(text) && !BESIDE_THE_POINT.test(text),
-      );
-    if (hinted >= 0) mapping[hinted] = role;
-  }
-  return mapping;
-}
-
-/** With one of these mapped, there is no need to go by a hint. */
-const STAND_INS: Partial<Record<Role, Role[]>> = {
-  name: ['firstName', 'lastName', 'contact'],
-  phone: ['mobile'],
-};
 
 export const columnsOf = (mapping: Mapping, ...roles: Role[]) =>
   mapping.flatMap((role, column) => (role && roles.includes(role) ? column : []));

@@ -1,8 +1,10 @@
 import type { InferType } from 'yup';
 import { found, refuse } from '../../base/refusal';
+import type { Provenance } from '../../contacts/contact-fields';
 import { customerSchema, insertCustomers, type ValidCustomer } from '../../contacts/customers';
 import { duplicateKeys } from '../../contacts/duplicate-keys';
 import { findDuplicatesOfEach } from '../../contacts/duplicates';
+import { toFlag } from '../../db/columns';
 import type { Reader, Writer } from '../../db/store';
 import type { JobStatus } from '../../db/tables/jobs';
 import { updateJob } from '../../jobs/job-rows';
@@ -12,7 +14,7 @@ import { singleLine } from '../../pricing/lines';
 import { fold } from '../../search/words';
 import { addressReader } from './addresses';
 import { PERSON_ROLES } from './contacts';
-import { lines } from './fields';
+import { lines, provenanceOf } from './fields';
 import { checked, type Importer } from './importer';
 import { saveTags, tagsOf } from './labels';
 import { personReader } from './people';
@@ -30,11 +32,10 @@ const STATUSES: Record<JobStatus, RegExp> = {
 
 const ownFields = jobSchema.omit(['customerId']);
 
-interface JobDraft {
+interface JobDraft extends Provenance {
   job: InferType<typeof ownFields>;
   customer: ValidCustomer;
   tags: string[];
-  archived: boolean;
 }
 
 type Visit = Pick<JobDraft['job'], 'title' | 'scheduledOn' | 'scheduledTime' | 'siteAddress'>;
@@ -115,7 +116,7 @@ export const jobs: Importer<JobDraft> = {
           notes: spare,
         }),
         tags: tagsOf(fields, row),
-        archived: fields.isYes(row, 'archived'),
+        ...provenanceOf(fields, row),
       };
     };
   },
@@ -170,7 +171,10 @@ export const jobs: Importer<JobDraft> = {
       rows.map(({ id }) => id),
       drafts,
     );
-    for (const { id } of rows.filter((_, index) => drafts[index]?.archived))
-      await updateJob(w, id, { archived: 1 });
+    for (const [index, { id }] of rows.entries()) {
+      const { archived = false, createdAt } = drafts[index] ?? {};
+      if (!archived && !createdAt) continue;
+      await updateJob(w, id, { archived: toFlag(archived), createdAt: createdAt ?? w.now });
+    }
   },
 };

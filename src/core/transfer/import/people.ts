@@ -9,6 +9,8 @@ const BETWEEN_PHONES =
   / ::: |[;\n|]|,(?! ?(?:ext|x|#))| \/ | or |\s(?=(?:(?:work|home|main|alt\.?) )?[a-z]+(?: phone)?:)/i;
 const LABELLED = /^(?:([a-z. ]+):)?\s*'?(.*?)(?:\s*\(([a-z ]+)\))?$/i;
 const EMAILS = /[^\s<>,;:|"()]+@[^\s<>,;:|"()]+/g;
+// A report's time stamp, a spreadsheet's error, an ad platform's test row, or bare punctuation.
+const NOT_A_NAME = /\d{4}.*\d:\d\d|^#[A-Z/0]+[!?]$|^<test lead|^[^\p{L}\p{N}]+$/u;
 const TITLE_OR_INITIAL = /^(?:mr|mrs|ms|miss|mx|dr|prof|jr|sr|.)$/;
 
 /** Every number in the row that can be rung, mobiles first. */
@@ -69,8 +71,14 @@ export function personReader(fields: Fields) {
     // A name beside a different person's is the business that the person works for.
     const business = named && person && !isSameName(named, person) ? named : '';
 
+    const name = person || named || company;
+    if (!table.isOwnExport && NOT_A_NAME.test(name))
+      unreadable('name', name, 'This does not read as a name.');
+
     const written = unlessNothing(text(row, 'email'));
-    const [phone = '', ...morePhones] = table.isOwnExport ? [text(row, 'phone')] : phonesOf(row);
+    const [phone = '', ...morePhones] = table.isOwnExport
+      ? [text(row, 'mobile') || text(row, 'phone')]
+      : phonesOf(row);
     const [email = written, ...moreEmails] = table.isOwnExport
       ? []
       : new Set(written.match(EMAILS));
@@ -79,6 +87,6 @@ export function personReader(fields: Fields) {
       morePhones.length > 0 && `Other phones: ${morePhones.join(', ')}`,
       moreEmails.length > 0 && `Other emails: ${moreEmails.join(', ')}`,
     );
-    return { name: person || named || company, company: company || business, phone, email, spare };
+    return { name, company: company || business, phone, email, spare };
   };
 }

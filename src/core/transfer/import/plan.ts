@@ -5,9 +5,10 @@ import { readFormat, readProfile } from '../../settings/profile';
 import { readTaxRates } from '../../settings/tax-rates';
 import { settleConventions, type Conventions } from './conventions';
 import { fieldsOf } from './fields';
-import { guessMapping, type Mapping } from './headings';
+import { guessMapping } from './guess-mapping';
+import type { Mapping } from './headings';
 import type { Importer } from './importer';
-import { examplesOf, type Row, type Table } from './table';
+import { type Row, type Table } from './table';
 
 const BATCH = 200;
 
@@ -60,8 +61,7 @@ export async function planWith<Draft>(
 ) {
   const format = await readFormat(r);
   const business = { profile: await readProfile(r), rates: await readTaxRates(r), format };
-  const mapping =
-    choices.mapping ?? guessMapping(table.headings, examplesOf(table), importer.roles);
+  const mapping = choices.mapping ?? guessMapping(table, importer.roles);
   const { conventions, doubts, needsAnswer } = settleConventions(table, mapping, choices);
   const draftOf = importer.reader(fieldsOf(table, mapping, conventions, format.decimals), business);
   const read = (row: Row) =>

@@ -6,7 +6,7 @@ import type { Table } from './table';
 
 const HEADINGS = ['Name', 'Company', 'Phone', 'Email', 'Address', 'Notes', 'Tags'];
 const WANTED = /^(?:[\w-]+\.)?(FN|N|ORG|TEL|EMAIL|ADR|NOTE|CATEGORIES)[;:]/i;
-const QUOTED_PRINTABLE = /^([^:\n]*QUOTED-PRINTABLE[^:\n]*):((?:.*=\n)*.*)/gim;
+const QUOTED_PRINTABLE = /^([^:\n]*QUOTED-PRINTABLE[^:\n]*):((?:.*=[ \t]*\n)*.*)/gim;
 
 type Value = string | Value[];
 type Property = [name: string, parameters: { type?: Value }, kind: string, ...values: Value[]];
@@ -56,7 +56,7 @@ function cellsOf(properties: Property[]): string[] {
 export const isVcard = (text: string) => /^\s*BEGIN:VCARD/i.test(text);
 
 export function readVcards(text: string, encoding: string): Table {
-  const unfolded = decodeOldText(text.replace(/\r+\n?/g, '\n'), encoding).replace(/\n[ \t]/g, '');
+  const unfolded = decodeOldText(text.replace(/\r*\n|\r/g, '\n'), encoding).replace(/\n[ \t]/g, '');
   const cards = unfolded.split(/^\s*BEGIN:VCARD\s*$/im).slice(1);
   const rows = cards.map((card, index) => {
     const number = index + 1;

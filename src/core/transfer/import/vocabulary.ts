@@ -23,8 +23,13 @@ export const ADDRESS_PARTS = {
   whole: 'formatted|fulladdress',
   number: '(?:house|street|building)(?:number|no)|hausn(?:umme)?r|huisnummer',
   country: 'country(?:region|code)?|land|pays|pais',
-  town: `(?:post(?:al)?|zip)code|zip|eircode|plz|postleitzahl|codepostal|codigopostal|city|town|suburb|locality|(?:wohn)?ort|stadt|ville|ciudad|citta|(?:woon)?plaats|state|provinc(?:e|ia|ie)|county|region`,
-  street: `add?ress?e?|adres|addr|street|strasse|straat|rue|calle|direccion|indirizzo|anschrift|billto|shipto|pobox|apt|suite|unit|location|site`,
+  code: '(?:post(?:al)?|zip)code|zip|eircode',
+  /** Where these languages are spoken, the postcode comes before the town. */
+  leadingCode: 'plz|postleitzahl|codepostal|codigopostal',
+  town: 'city|town|suburb|locality|(?:wohn)?ort|stadt|ville|ciudad|citta|(?:woon)?plaats',
+  region: 'state|provinc(?:e|ia|ie)|county|region',
+  unit: 'apt|suite|unit|pobox|extended',
+  street: `add?ress?e?|adres|addr|street|strasse|straat|rue|calle|direccion|indirizzo|anschrift|billto|shipto|location|site`,
 };
 const ADDRESS = Object.values(ADDRESS_PARTS).join('|');
 const WORK = 'job|visit|appointment|booking|work|order|service';
@@ -88,7 +93,7 @@ const meanings = {
   address: {
     label: 'Address',
     words: ADDRESS,
-    extras: `${ADDRESS}|${BILLING}|${SITE}|${PLACE}|line|extended|or|code`,
+    extras: `${ADDRESS}|${BILLING}|${SITE}|${PLACE}|line|or|code`,
     many: true,
     hint: /^(?!.*(mail|web|ipadd)).*address/,
   },

@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import { openBook } from '../testing/book';
+import { backUp } from '../testing/contents';
+import { fillBook } from '../testing/full-book';
+import { expect, test } from './support/app';
+import { restoreAtWelcome } from './support/data';
+
+const MARKER = 'ZQXJ';
+
+test('no record reaches monitoring, and with the switch off there are no calls', async ({
+  app,
+  page,
+}, info) => {
+  const book = await openBook({ folder: info.outputPath('phone') });
+  const ids = await fillBook(book, MARKER);
+  // Faults that quote the user's text, as SQLite's and JSON's own do.
+  await book.write(async ({ db }) => {
+    await sql`create trigger fault before update on customers begin select raise(abort, new.name); end`.execute(
+      db,
+    );
+    await sql`update workReports set tasks = ${MARKER}`.execute(db);
+    await sql`update jobs set plan = ${MARKER} where status = 'Completed'`.execute(db);
+  });
+  const backup = await backUp(book.device);
+  const hosts = new Set<string>();
+  page.on(
+    'request',
+    (request) => request.url().startsWith('http') && hosts.add(new URL(request.url()).hostname),
+  );
+
+  const takeCalls = () => page.evaluate<unknown[][]>('monitorCalls.splice(0)');
+  async function useTheApp() {
+    await app.tap('Leads', /Lee Example/, 'Back', 'Money', /INV-0002/, 'Back');
+    await app.tap('Customers', /Dana Sample/, 'More actions', /^Edit/, 'Save');
+    await app.sees('That didn’t work');
+    await app.tap('Cancel', 'Back', 'Jobs', /Completed/);
+    await app.sees('Something went wrong');
+    await app.tap('Back', 'Back', 'Home', 'Search');
+    await page.getByRole('textbox').or(page.getByRole('searchbox')).last().fill(MARKER);
+    await app.tap('Back');
+    for (const state of ['hidden', 'visible']) {
+      await page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, state);
+    }
+    await app.tap('Settings', /^Privacy/);
+  }
+
+  await app.open();
+  await expect(app.control('Share usage data')).not.toBeChecked();
+  await restoreAtWelcome(app, backup);
+  await app.tap('Done');
+  await useTheApp();
+  expect(await takeCalls()).toEqual([]);
+
+  await app.tap('Share usage data', 'Back', 'Back');
+  await useTheApp();
+  const calls = await takeCalls();
+  expect(calls).toContainEqual(['addBreadcrumb', 'screen', '/customer/[id]']);
+  expect(calls).toContainEqual(['captureUsage']);
+  for (const type of ['Error', 'SyntaxError'])
+    expect(calls).toContainEqual(['captureError', expect.objectContaining({ type })]);
+  expect(JSON.stringify(calls)).not.toMatch(
+    new RegExp([MARKER, ...Object.values(ids)].join('|'), 'i'),
+  );
+
+  await app.tap('Share usage data', 'Back', 'Back');
+  expect(await takeCalls()).toEqual([['stop']]);
+  expect([...hosts]).toEqual(['localhost']);
+  app.errors.splice(0).forEach((error) => expect(error).toContain(MARKER));
+});
