@@ -9,9 +9,8 @@ import { restoreAtWelcome, zipFile } from './support/data';
 
 test('check 11: a deleted customer returns from a downloaded backup, and a snapshot undoes that', async ({
   app,
-  page,
 }) => {
-  const id = await app.seed((book) => book.customer('Dana Sample'), { now: '2027-03-01T09:00' });
+  await app.seed((book) => book.customer('Dana Sample'), { now: '2027-03-01T09:00' });
   await app.open();
   await app.sees('Your last 9 days of work are only on this phone.');
   const backup = await app.shared('Back up', 'Back up now', 'Share');
@@ -19,9 +18,8 @@ test('check 11: a deleted customer returns from a downloaded backup, and a snaps
   await app.tap('Back');
   await expect(app.control('Back up')).toHaveCount(0);
 
-  await app.open(`/customer/${id}`);
-  await app.tap('More actions', /^Delete/, /^Delete/);
-  await expect(page.getByRole('heading', { name: 'Dana Sample' })).toHaveCount(0);
+  await app.tap('Customers', /Dana Sample/, 'More actions', /^Delete/, /^Delete/);
+  await app.sees('No customers yet');
   await app.open('/settings');
   await app.tap(/^Restore/);
   await app.pick('Choose a backup file', zipFile(backup.bytes.subarray(0, 5000)));
@@ -43,6 +41,7 @@ test('a new phone restores from onboarding, and its own backup is the same book'
   const old = await openBook({ folder: info.outputPath('old') });
   await fillBook(old);
   await app.open();
+  await app.fill({ 'Business name': 'Half typed' });
   await restoreAtWelcome(app, await backUp(old.device));
   await app.seesFact('Invoice', 'INV-0004');
   await app.tap('Raise the next numbers', 'Back', 'Done', 'Settings', /^Backup/);

@@ -31,7 +31,7 @@ test('no record reaches monitoring, and with the switch off there are no calls',
   const takeCalls = () => page.evaluate<unknown[][]>('monitorCalls.splice(0)');
   async function useTheApp() {
     await app.tap('Leads', /Lee Example/, 'Back', 'Money', /INV-0002/, 'Back');
-    await app.tap('Customers', /Dana Sample/, 'More actions', /^Edit/, 'Save');
+    await app.tap('Customers', /Dana Sample/, 'Edit', 'Save');
     await app.sees('That didn’t work');
     await app.tap('Cancel', 'Back', 'Jobs', /Completed/);
     await app.sees('Something went wrong');

@@ -3,6 +3,14 @@ import { BREADCRUMB_CATEGORIES, type Monitor } from '../core/base/services/monit
 import { describeError } from '../core/settings/error-report';
 
 const USAGE_EVENT = 'usage';
+const ABOUT_THE_BUILD = [
+  'platform',
+  'release',
+  'dist',
+  'environment',
+  'sdk',
+  'debug_meta',
+] as const;
 const APP_CODE = /\.(js)?bundle$/;
 
 /** What the native SDKs gather or send by themselves never passes `beforeSend`, so it is all off. */
@@ -30,26 +38,27 @@ function ownBreadcrumb({ category, message, timestamp }: Sentry.Breadcrumb) {
 
 /** Builds the event anew from what is allowed, since uncaught errors reach Sentry whole. */
 function allowedPart(event: Sentry.ErrorEvent, thrown: unknown): Sentry.ErrorEvent {
-  const { event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } =
-    event;
   const { os, device } = event.contexts ?? {};
   const about = {
-    ...{ type: undefined, event_id, timestamp, level, platform },
-    ...{ release, dist, environment, sdk, debug_meta },
+    ...Object.fromEntries(ABOUT_THE_BUILD.map((key) => [key, event[key]])),
+    type: undefined,
+    event_id: event.event_id,
+    timestamp: event.timestamp,
+    level: event.level,
     contexts: { os: { name: os?.name, version: os?.version }, device: { model: device?.model } },
     breadcrumbs: event.breadcrumbs?.flatMap((breadcrumb) => ownBreadcrumb(breadcrumb) ?? []),
   };
   if (!event.exception) return { ...about, message: USAGE_EVENT };
 
-  const { type, code } = describeError(thrown);
+  const { type, code, stack } = describeError(thrown);
+  // Sentry's parser can take a line of the message for a frame.
+  const isReal = ({ function: name, filename = '' }: Sentry.StackFrame) =>
+    APP_CODE.test(filename) && stack.includes(`at ${name} (`);
   const values = event.exception.values?.map(({ stacktrace, mechanism }) => ({
     type,
     value: code ?? '',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    // Sentry's parser can take a line of the message for a frame.
-    stacktrace: {
-      frames: stacktrace?.frames?.filter(({ filename = '' }) => APP_CODE.test(filename)),
-    },
+    stacktrace: { frames: stacktrace?.frames?.filter(isReal) },
   }));
   return { ...about, exception: { values } };
 }

@@ -13,7 +13,7 @@ interface BookCardProps {
 /** Whose records these are, and how many. */
 export function BookCard({ summary, caption, files = 0 }: BookCardProps) {
   const held = Object.entries({ ...summary.counts, file: files }).flatMap(([kind, count]) =>
-    count ? counted(count, kind) : [],
+    count ? counted(count, kind).replace(' ', '\u00a0') : [],
   );
   return (
     <Card>

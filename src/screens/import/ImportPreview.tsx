@@ -65,7 +65,7 @@ export function ImportPreview({ incoming, onChange }: ImportPreviewProps) {
   const button = (
     <Button
       kind="main"
-      label={`Import ${counted(count, kind)}`}
+      label={plan.needsAnswer ? 'Import' : `Import ${counted(count, kind)}`}
       onPress={save}
       disabled={count === 0 || plan.needsAnswer}
     />
@@ -82,7 +82,7 @@ export function ImportPreview({ incoming, onChange }: ImportPreviewProps) {
       ) : (
         <>
           <Doubts incoming={incoming} onChoose={choose} />
-          {plan.entries.length === 0 && (
+          {plan.entries.length === 0 && !plan.needsAnswer && (
             <Banner
               tone="warning"
               message="No row can be imported. Check what each column is used for."

@@ -34,7 +34,7 @@ export function Imported({ incoming, saved, withDuplicates, onAnother }: Importe
         title={`${counted(saved, kind)} imported`}
         hint="To undo this, open Restore in Settings and choose the snapshot from before the import."
       />
-      {!withDuplicates && <DuplicateRows {...incoming} />}
+      {!withDuplicates && <DuplicateRows {...incoming} title="Duplicates left out" />}
       <SkippedRows {...incoming} />
     </Screen>
   );

@@ -43,10 +43,15 @@ export function ReadyRows({ plan }: Incoming) {
   );
 }
 
-export function DuplicateRows({ plan, table, children }: Incoming & { children?: ReactNode }) {
+export function DuplicateRows({
+  plan,
+  table,
+  title = 'Duplicates',
+  children,
+}: Incoming & { title?: string; children?: ReactNode }) {
   return (
     <RowList
-      title="Duplicates"
+      title={title}
       items={plan.entries.filter(({ duplicate }) => duplicate)}
       renderRow={({ row, describe, duplicate }) => (
         <Row

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
 import {
   readBusinessSettings,
@@ -40,7 +39,15 @@ function WelcomeForm({ initial }: { initial: BusinessSettings }) {
     onSaved: () => undefined,
   });
   return (
-    <FormScreen form={form} place="first" title="Your business" submitLabel="Save and start">
+    <FormScreen
+      form={form}
+      place="first"
+      title="Your business"
+      submitLabel="Save and start"
+      actions={
+        <Button kind="quiet" label="Restore" onPress={() => router.push('/settings/restore')} />
+      }
+    >
       <Text ink="muted">
         These details head your quotes and invoices. Only the name is needed now, and everything
         stays on this phone.
@@ -66,11 +73,6 @@ function WelcomeForm({ initial }: { initial: BusinessSettings }) {
         <NumberingFields form={form} />
       </More>
       <UsageSwitch />
-      <Button
-        icon={ArchiveRestore}
-        label="Restore from a backup"
-        onPress={() => router.push('/settings/restore')}
-      />
     </FormScreen>
   );
 }

@@ -113,7 +113,7 @@ test('export then import returns the same records', async () => {
 test('any text survives the round trip, over several pages', async () => {
   const book = await openBookOnDisk();
   const awkward = fc.constantFrom(...`'"=+-@,;|\t\n aé😀`, '="1"', 'Total ', '# ');
-  const texts = fc.sample(
+  const texts = await fc.sample(
     fc.string({ unit: awkward, minLength: 1 }).filter((text) => text.trim() !== ''),
     { seed: 6, numRuns: 600 },
   );

@@ -1,3 +1,4 @@
+import { parseDate } from './dates';
 import { looksLikeEmail, looksLikePhone, roleOf, squash, type Mapping } from './headings';
 import { examplesOf, type Table } from './table';
 import { BESIDE_THE_POINT, MEANINGS, type Role } from './vocabulary';
@@ -17,6 +18,9 @@ const ALTERNATIVES: Partial<Record<Role, Role[]>> = {
   phone: ['mobile'],
 };
 
+const isDate = (text: string) =>
+  Boolean(parseDate(text, 'dayFirst') ?? parseDate(text, 'monthFirst'));
+
 function firstGuess(heading: string, example: string, roles: readonly Role[]): Role | null {
   const role = roleOf(heading, roles);
   // No heading, or one as vague as "Contact", leaves it to the values.
@@ -24,12 +28,14 @@ function firstGuess(heading: string, example: string, roles: readonly Role[]): R
     if (looksLikePhone(example)) return 'phone';
     if (looksLikeEmail(example)) return 'email';
   }
+  if (role === 'time' && isDate(example)) return 'date';
+  if (squash(heading) === 'day' && !isDate(example)) return null;
   // "Customer #" and "Job #" are references, though they read as names once punctuation is gone.
   return role && heading.includes('#') && !MEANINGS[role].many ? null : role;
 }
 
 /** What a name column holds depends on which others stand beside it. */
-function sortOutNames(columns: Column[]): void {
+function sortOutNames(columns: Column[], roles: readonly Role[]): void {
   const withRole = (role: Role) => columns.filter((column) => column.role === role);
   const [[name, other], [contact]] = [withRole('name'), withRole('contact')];
   const [hasFirst, hasLast] = [withRole('firstName').length > 0, withRole('lastName').length > 0];
@@ -37,7 +43,8 @@ function sortOutNames(columns: Column[]): void {
     name.role = hasLast ? 'firstName' : 'lastName';
   } else if (name && other && !contact) {
     const isReversed = ACCOUNT_NAME.test(other.text) && !ACCOUNT_NAME.test(name.text);
-    (isReversed ? name : other).role = 'contact';
+    const needsTitle = roles.includes('title') && withRole('title').length === 0;
+    (isReversed ? name : other).role = needsTitle ? 'title' : 'contact';
   } else if (!name && contact && hasFirst) {
     contact.role = 'name';
   }
@@ -49,7 +56,7 @@ export function guessMapping(table: Table, roles: readonly Role[]): Mapping {
     const example = examples[index] ?? '';
     return { text: squash(heading), example, role: firstGuess(heading, example, roles) };
   });
-  if (roles.includes('contact')) sortOutNames(columns);
+  if (roles.includes('contact')) sortOutNames(columns, roles);
 
   for (const role of roles) {
     const { many, hint } = MEANINGS[role];

@@ -93,6 +93,16 @@ describe('a column settles its own convention', () => {
   });
 });
 
+test.each([
+  'Name,Client,Start time\nMow,Ann,2027-03-15 9:30 AM',
+  'Day,Date,Time,Customer name,Service\nMonday,15 Mar 2027,9:30,Ann,Mow',
+])('reads a job from %j', async (file) => {
+  const job = { title: 'Mow', scheduledOn: '2027-03-15', scheduledTime: '09:30' };
+  expect((await planFile(await openBook(), 'job', file)).entries).toMatchObject([
+    { draft: { job, customer: { name: 'Ann' } } },
+  ]);
+});
+
 test('jobs find their customer or add one, and finished ones are not left to invoice', async () => {
   const book = await openBook();
   await book.customer('Ann Lee', { email: 'ann@example.com' });

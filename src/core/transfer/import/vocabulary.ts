@@ -181,4 +181,4 @@ export const MEANINGS: Record<Role, Meaning> = meanings;
 
 /** Rules out a heading that is only hinted at: it is about the thing, or about someone else's. */
 export const BESIDE_THE_POINT =
-  /id$|^is|type|label|status|owner|assist|manager|phonetic|nick|user|file|bank|campaign|^ad(set)?name|form|opt|subscri|consent|marketing|enabled|verified|bounce|date|size|fax|middle|prefix|suffix|currency|deal|job|companyn|\dvalue/;
+  /id$|^is|type|label|status|owner|assist|manager|phonetic|nick|user|rep(name|$)|staff|employee|tech|product|property|file|bank|campaign|^ad(set)?name|form|opt|subscri|consent|marketing|enabled|verified|bounce|date|size|fax|middle|prefix|suffix|currency|deal|job|companyn|\dvalue/;
