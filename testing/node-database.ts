@@ -6,7 +6,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Connection, Database } from '../src/core/base/services/database';
 import { newPathIn } from './node-files';
 
-export function nodeConnection(db: DatabaseSync): Connection {
+function nodeConnection(db: DatabaseSync): Connection {
   const prepared = new Map<string, { statement: StatementSync; hasRows: boolean }>();
   function prepare(sql: string) {
     const statement = db.prepare(sql);

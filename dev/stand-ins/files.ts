@@ -22,7 +22,9 @@ export async function readBlob(path: string): Promise<File> {
   return (await folder.getFileHandle(name)).getFile();
 }
 
-export async function openForWriting(path: string): Promise<WritableStream> {
+export async function openForWriting(
+  path: string,
+): Promise<WritableStream<Uint8Array<ArrayBuffer>>> {
   const { folder, name } = await locate(path, true);
   return (await folder.getFileHandle(name, { create: true })).createWritable();
 }

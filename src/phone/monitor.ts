@@ -73,7 +73,6 @@ export function sentryMonitor(dsn: string | undefined): Monitor {
       Sentry.init({
         dsn,
         ...NATIVE_OFF,
-        sendDefaultPii: false,
         sendClientReports: false,
         attachStacktrace: false,
         beforeBreadcrumb: ownBreadcrumb,

@@ -5,7 +5,7 @@ import { fromJson, type Json } from '../../db/columns';
 import type { Schema } from '../../db/schema';
 import type { Line } from '../../db/tables/pricing';
 import { lineCents } from '../../pricing/lines';
-import { rateLabel, type StoredRate } from '../../settings/tax-rates';
+import { currentRateId, rateLabel, type StoredRate } from '../../settings/tax-rates';
 import { decimal, type Cell } from '../csv';
 
 export interface Context {
@@ -27,10 +27,10 @@ export interface Sheet {
   columns: Record<string, Column>;
 }
 
-export const worked = <Value>(
-  sql: string,
-  cell: (value: Value, context: Context) => Cell,
-): Column => ({ sql, cell });
+const worked = <Value>(sql: string, cell: (value: Value, context: Context) => Cell): Column => ({
+  sql,
+  cell,
+});
 
 export const fromJsonOf = <Value>(sql: string, cell: (value: Value, context: Context) => Cell) =>
   worked(sql, (json: Json<Value>, context) => cell(fromJson(json), context));
@@ -42,10 +42,11 @@ export const yesNo = (sql: string) => `iif(${sql}, 'Yes', 'No')`;
 export const labelled = (sql: string, labels: Record<string, string>) =>
   worked(sql, (key: string) => labels[key] ?? key);
 
-export const taxRate = (sql: string) =>
+/** `current` follows a rate through its edits, for work that has not been billed yet. */
+export const taxRate = (sql: string, which?: 'current') =>
   worked(sql, (id: string, { rates, format }) =>
     rateLabel(
-      rates.find((rate) => rate.id === id),
+      rates.find((rate) => rate.id === (which ? currentRateId(rates, id) : id)),
       format,
     ),
   );

@@ -12,6 +12,7 @@ import {
   named,
   SIGNATURE,
   tagsOf,
+  taxRate,
   yesNo,
   type Sheet,
 } from './columns';
@@ -58,6 +59,7 @@ export const JOB_SHEETS: Sheet[] = [
       ...JOB,
       ...JOB_CUSTOMER,
       ...LINE,
+      Tax: taxRate("ifnull(taxRateId, '')", 'current'),
       'Price includes tax': yesNo(lookUp('jobs', 'pricesIncludeTax', 't.jobId')),
     },
   },

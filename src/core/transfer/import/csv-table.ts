@@ -16,7 +16,7 @@ const REMARK =
   /^(?:#|\/\/|\W+$|\W*end\b(?: of|\W*$)|\W*\d+ (?:row|record|result|item)s?\b|(?:report |data )?(?:generated|exported|printed|created|downloaded|prepared)\b|page \d|(?:source|notes?):|confidential\b|copyright\b|©)|\d{4}.*\d:\d\d/i;
 
 /** Every cell exactly as written, and the number of the first row whose quotes do not pair up. */
-export function parseCsv(text: string, delimiter: string, preview = 0) {
+function parseCsv(text: string, delimiter: string, preview = 0) {
   // Splitting at LF alone copes with a file that mixes it with CRLF.
   const newline = /^[^\r\n]*\r(?![\r\n])/.test(text) || !text.includes('\n') ? '\r' : '\n';
   const { data, errors } = Papa.parse<string[]>(text, {
