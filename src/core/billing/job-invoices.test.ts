@@ -13,6 +13,7 @@ import { listDocuments } from './document-list';
 import { draftAllInvoices, issueAllInvoices, readRunInvoices } from './invoice-runs';
 import { issueDocument } from './issuing';
 import { draftJobInvoice, draftJobInvoiceWith } from './job-invoices';
+import { saveTaxRate } from './rate-changes';
 import { billStage } from './stages';
 import { readJobsToInvoice, setNoCharge } from './to-invoice';
 import { voidDocument } from './voiding';
@@ -107,6 +108,16 @@ test('discounted quotes, staged quotes and inclusive prices each get their own i
   const { invoices } = await billEveryone();
   expect(invoices.map((invoice) => invoice.totalCents)).toEqual([22_000, 20_000, 9900, 7700]);
   expect(await waiting()).toEqual([]);
+});
+
+test('unbilled visits follow an edit of their tax rate', async () => {
+  const { book, finished, billEveryone } = await openRound();
+  const lines = [line(10_000, book.tax)];
+  await finished({ lines });
+  await finished({ lines });
+  await finished({ lines, customerId: await book.customer('Zed Sample') });
+  await book.write(saveTaxRate, { id: book.tax, parts: [{ name: 'Tax', ppm: 150_000 }] });
+  expect((await billEveryone()).invoices.map((invoice) => invoice.taxCents)).toEqual([3000, 1500]);
 });
 
 test('past 100 lines the visits go on a further invoice, and none is split', async () => {

@@ -15,8 +15,6 @@ import { readRecordedLines, type RecordedChoice } from './recorded-lines';
 import { addSources, checkUnbilled, readAcceptedQuotes } from './sources';
 import { readDraftId } from './to-invoice';
 
-export type JobBilling = Awaited<ReturnType<typeof readJobBilling>>;
-
 /** A job's documents, and where its money stands. */
 export async function readJobBilling(r: Reader, jobId: string) {
   const job = await readJob(r, jobId);

@@ -1,7 +1,6 @@
 import { moveCustomersToRate } from '../contacts/customers';
 import type { Writer } from '../db/store';
 import type { TaxPart } from '../db/tables/settings';
-import { moveJobLinesToRate } from '../jobs/jobs';
 import { movePriceItemsToRate } from '../pricing/price-list';
 import { readProfile, saveProfile } from '../settings/profile';
 import { addTaxRate, readTaxRates, retireTaxRate, validRate } from '../settings/tax-rates';
@@ -37,7 +36,6 @@ async function replaceRate(w: Writer, from: string, to: string | null): Promise<
   await retireTaxRate(w, from, to);
   await moveCustomersToRate(w, from, to);
   await movePriceItemsToRate(w, from, to);
-  await moveJobLinesToRate(w, from, to);
 
   // A draft that bills a quote or corrects a document keeps the rates that were agreed.
   const billsAQuote = w.db

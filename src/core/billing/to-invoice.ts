@@ -6,7 +6,7 @@ import { toFlag } from '../db/columns';
 import { page } from '../db/paging';
 import type { Reader, Writer } from '../db/store';
 import type { Line } from '../db/tables/pricing';
-import { readJobHead, updateJob } from '../jobs/job-rows';
+import { atCurrentRate, readJobHead, updateJob } from '../jobs/job-rows';
 import { logJob } from '../jobs/status';
 import { LINE_COLUMNS } from '../pricing/lines';
 import { computeTotals } from '../pricing/totals';
@@ -84,8 +84,8 @@ export async function readJobsToInvoice(r: Reader, filter: ToInvoiceFilter) {
     .orderBy('jobId')
     .orderBy('position')
     .execute();
-  for (const { jobId, ...line } of lines) linesByJob.get(jobId)?.push(line);
   const rates = await readTaxRates(r);
+  for (const { jobId, ...line } of lines) linesByJob.get(jobId)?.push(atCurrentRate(line, rates));
 
   const priced = [];
   for (const { isQuoted, ...row } of jobs) {

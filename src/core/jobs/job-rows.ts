@@ -10,6 +10,7 @@ import type { Line } from '../db/tables/pricing';
 import { LINE_COLUMNS } from '../pricing/lines';
 import { addToIndex, removeFromIndex } from '../search/word-index';
 import { wordsOf } from '../search/words';
+import { currentRateId, readTaxRates, type StoredRate } from '../settings/tax-rates';
 
 /** What the work is, as opposed to when it is. A visit hands this on to the next. */
 export interface JobContent {
@@ -48,14 +49,22 @@ export async function readJobHead(r: Reader, id: string) {
   return { ...job, plan: plan && fromJson(plan), pricesIncludeTax: Boolean(pricesIncludeTax) };
 }
 
+/** A job's line is stored with the rate of its day, and follows that rate's edits when read. */
+export const atCurrentRate = (line: Line, rates: StoredRate[]): Line => ({
+  ...line,
+  taxRateId: currentRateId(rates, line.taxRateId),
+});
+
 export async function readJobContent(r: Reader, job: JobHead): Promise<JobContent> {
   const { customerId, title, siteAddress, notes, lengthMinutes, pricesIncludeTax } = job;
-  const lines = await r.db
+  const stored = await r.db
     .selectFrom('jobLines')
     .select(LINE_COLUMNS)
     .where('jobId', '=', job.id)
     .orderBy('position')
     .execute();
+  const rates = await readTaxRates(r);
+  const lines = stored.map((line) => atCurrentRate(line, rates));
   return { customerId, title, siteAddress, notes, lengthMinutes, pricesIncludeTax, lines };
 }
 

@@ -1,17 +1,12 @@
-import { isCalendarDate } from '../base/calendar';
 import { readCustomer } from '../contacts/customers';
 import type { Reader } from '../db/store';
 import type { JobStatus } from '../db/tables/jobs';
 import { computeTotals } from '../pricing/totals';
 import { readProfile } from '../settings/profile';
 import { readTaxRates } from '../settings/tax-rates';
-import { readJobContent, readJobHead, type Appointment, type JobContent } from './job-rows';
-import type { JobInput } from './jobs';
+import { readJobContent, readJobHead } from './job-rows';
 import { readNextVisit } from './series';
 import { readJobReports } from './work-reports';
-
-const JOBS_SEARCHED = 200;
-const MAX_SITES = 20;
 
 export type JobView = Awaited<ReturnType<typeof readJobView>>;
 
@@ -24,7 +19,7 @@ export async function readJobView(r: Reader, id: string) {
   return {
     ...job,
     lines: content.lines,
-    totalCents: computeTotals(content, await readTaxRates(r)).totalCents,
+    totals: computeTotals(content, await readTaxRates(r)),
     customer,
     address: job.siteAddress ?? customer.billingAddress,
     onMyWay: `Hello ${customer.name}, this is ${business}. I’m on my way to you now.`,
@@ -47,53 +42,4 @@ export function nextSteps({ status, scheduledOn, billed, noCharge }: JobView): J
     Cancelled: ['reopen'],
   };
   return steps[status];
-}
-
-/** Names a job, or says how a new one begins. */
-export type JobStart = { id?: string; customerId?: string; scheduledOn?: string };
-
-export type JobToEdit = JobContent &
-  Appointment &
-  Pick<JobInput, 'id' | 'status'> & { recurrence: NonNullable<JobInput['recurrence']> };
-
-export async function readJobToEdit(
-  r: Reader,
-  { id, customerId = '', scheduledOn = '' }: JobStart,
-): Promise<JobToEdit> {
-  const job = id ? await readJobHead(r, id) : null;
-  const { freq = null, interval = 1, until = null } = job?.plan ?? {};
-  const content = job
-    ? await readJobContent(r, job)
-    : {
-        customerId,
-        title: '',
-        siteAddress: '',
-        notes: '',
-        lengthMinutes: null,
-        pricesIncludeTax: (await readProfile(r)).pricesIncludeTax,
-        lines: [],
-      };
-  return {
-    ...content,
-    id,
-    status: job?.status,
-    scheduledOn: job?.scheduledOn ?? (isCalendarDate(scheduledOn) ? scheduledOn : null),
-    scheduledTime: job?.scheduledTime ?? null,
-    recurrence: { freq, interval, until },
-  };
-}
-
-/** Where the customer's earlier jobs were, latest first, and then their billing address. */
-export async function readEarlierSites(r: Reader, customerId: string): Promise<string[]> {
-  if (!customerId) return [];
-  const jobs = await r.db
-    .selectFrom('jobs')
-    .select('siteAddress')
-    .where('customerId', '=', customerId)
-    .orderBy('id', 'desc')
-    .limit(JOBS_SEARCHED)
-    .execute();
-  const { billingAddress } = await readCustomer(r, customerId);
-  const sites = new Set([...jobs.map((job) => job.siteAddress), billingAddress]);
-  return [...sites].filter((site) => site !== null).slice(0, MAX_SITES);
 }

@@ -123,10 +123,6 @@ export async function setJobBilled(w: Writer, id: string, billed: boolean): Prom
     .execute();
 }
 
-export async function moveJobLinesToRate(w: Writer, from: string, to: string | null) {
-  await w.db.updateTable('jobLines').set({ taxRateId: to }).where('taxRateId', '=', from).execute();
-}
-
 export async function readJob(r: Reader, id: string) {
   const job = await readJobHead(r, id);
   const { name: customerName } = await readCustomer(r, job.customerId);

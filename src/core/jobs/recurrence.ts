@@ -7,6 +7,7 @@ import type { Recurrence, SeriesPlan } from '../db/tables/jobs';
 const INTERVAL = 'Enter a number from 1 to 12.';
 const UNITS = { weekly: 'week', monthly: 'month' } as const;
 const MOST_DAYS = { weekly: 7, monthly: 31 };
+const DAY_MS = 86_400_000;
 
 /** With no `freq`, the job does not repeat. */
 export const recurrenceSchema = object({
@@ -34,11 +35,15 @@ export function hasVisit(plan: SeriesPlan, visitNumber: number): boolean {
   return plan.until === null || visitDate(plan, visitNumber) <= plan.until;
 }
 
-// Weeks need no calendar, which counts when hundreds of rounds are laid over a month.
+// `visitDate` in plain numbers, since Luxon is too slow to lay hundreds of series over a month.
 function daysFromAnchor(plan: SeriesPlan, visitNumber: number): number {
-  return plan.freq === 'weekly'
-    ? stepsTo(plan, visitNumber) * MOST_DAYS.weekly
-    : daysBetween(plan.anchorOn, visitDate(plan, visitNumber));
+  const steps = stepsTo(plan, visitNumber);
+  if (plan.freq === 'weekly') return steps * MOST_DAYS.weekly;
+  const anchor = new Date(plan.anchorOn);
+  const [year, month] = [anchor.getUTCFullYear(), anchor.getUTCMonth() + steps];
+  const sameDay = Date.UTC(year, month, anchor.getUTCDate());
+  const monthEnd = Date.UTC(year, month + 1, 0);
+  return (Math.min(sameDay, monthEnd) - anchor.getTime()) / DAY_MS;
 }
 
 /** The visits numbered strictly between `after` and `before` that fall on this run of days. */

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { openBook } from '../../../testing/book';
 import { addJob, runOfDays, weekly } from '../../../testing/jobs';
+import { readEarlierSites } from './job-form';
 import { listJobs } from './job-list';
-import { readEarlierSites } from './job-view';
 import { readJob } from './jobs';
 import { moveDay, moveVisit } from './moving';
 import { readClashes, readDay } from './schedule';

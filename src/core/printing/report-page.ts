@@ -37,10 +37,11 @@ export async function readReportPage(r: Reader, files: Files, id: string): Promi
       ['Tasks done', done ? `${done} of ${tasks.length}` : null],
     ],
     body: html`${taskTable(tasks)} ${materialTable(report.materials, format)}
-      <div class="block">
-        ${titled('Technician notes', report.notes)} ${await photoSection(files, report.photos)}
-        ${signature && signatureBlock(SIGNED_AS[kind], signature, format)}
-      </div>`,
+      <div class="columns">
+        <div>${titled('Technician notes', report.notes)}</div>
+        ${signature && html`<div class="side">${signatureBlock(SIGNED_AS[kind], signature, format)}</div>`}
+      </div>
+      ${await photoSection(files, report.photos)}`,
   });
 }
 
@@ -115,7 +116,7 @@ async function photoSection(files: Files, photos: ReportPhoto[]) {
         <div>${figures[index + 1]}</div>
       </div>`,
   );
-  return html`<section>
+  return html`<section class="block">
     <h2>Photos</h2>
     ${rows}
   </section>`;

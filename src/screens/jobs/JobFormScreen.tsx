@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { readJobToEdit, type JobStart, type JobToEdit } from '../../core/jobs/job-view';
+import { readJobToEdit, type JobStart, type JobToEdit } from '../../core/jobs/job-form';
 import { saveJob } from '../../core/jobs/jobs';
 import { isMoved } from '../../core/jobs/moving';
 import { JOB_STATUS_LABELS } from '../../core/jobs/status';

@@ -29,7 +29,7 @@ export function JobScreen() {
 }
 
 function LoadedJob({ job }: { job: JobView }) {
-  const { id, title, scheduledOn, scheduledTime, lengthMinutes } = job;
+  const { id, title, scheduledOn, scheduledTime, lengthMinutes, totals } = job;
   const router = useRouter();
   const format = useFormat();
   const { footer, shortcuts, menu, setStatus, pending } = useJobActions(job);
@@ -80,13 +80,17 @@ function LoadedJob({ job }: { job: JobView }) {
             {job.lines.map((line, index) => (
               <LineRow key={index} line={line} />
             ))}
-            <Row title="Total" value={format.money(job.totalCents)} />
+            <Row
+              title="Total"
+              detail={[totals.taxCents > 0 && `Includes ${format.money(totals.taxCents)} tax`]}
+              value={format.money(totals.totalCents)}
+            />
           </Rows>
         </Section>
       )}
       <JobReports reports={job.reports} />
       <JobDocuments jobId={id} />
-      <Section title="Photos and files">
+      <Section title="Attachments">
         <Attachments owner={owner} />
       </Section>
       <FollowUps owner={owner} />

@@ -1,4 +1,4 @@
-import { readEarlierSites, type JobToEdit } from '../../core/jobs/job-view';
+import { readEarlierSites, type JobToEdit } from '../../core/jobs/job-form';
 import { fold } from '../../core/search/words';
 import type { Form } from '../../hooks/useFormValues';
 import { useRead } from '../../hooks/useRead';

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import type { JobToEdit } from '../../core/jobs/job-view';
+import type { JobToEdit } from '../../core/jobs/job-form';
 import { describeMinutes } from '../../core/jobs/time';
 import type { Form } from '../../hooks/useFormValues';
 import { useDialog } from '../../ui/Dialog';

@@ -57,7 +57,7 @@ export function ReportEditor({ report }: { report: ReportView }) {
   return (
     <Screen
       title={REPORT_LABELS[kind]}
-      subtitle={`${form.state === 'unsaved' ? 'Saving' : 'Saved'} · ${report.jobTitle}`}
+      subtitle={`${form.state === 'unsaved' ? 'Saves as you type' : 'Saved'} · ${report.jobTitle}`}
       actions={
         <DeleteButton
           what={REPORT_LABELS[kind].toLowerCase()}
