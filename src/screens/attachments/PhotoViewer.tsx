@@ -62,6 +62,7 @@ export function PhotoViewer<Item extends Photo>({
   return (
     <Modal
       aria-label="Photo viewer"
+      visible
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
