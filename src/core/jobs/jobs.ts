@@ -22,6 +22,7 @@ import { recurrenceSchema } from './recurrence';
 import { continueSeries } from './series';
 import { changeContent, planFrom, setRecurrence } from './series-edits';
 import { logJob, setJobStatus } from './status';
+import { readJobReports } from './work-reports';
 
 export const jobSchema = object({
   customerId: string().required('Choose a customer.'),
@@ -92,9 +93,7 @@ export async function saveJob(w: Writer, input: JobInput): Promise<string> {
     return job.id;
   }
 
-  if (before.customerId !== job.customerId && (await hasDocuments(w, job.id))) {
-    refuse('This job has documents, so it stays with its customer.', 'customerId');
-  }
+  if (before.customerId !== job.customerId) await checkTransferable(w, job.id);
   const rule = ruleOf(job);
   await changeContent(w, before, job);
   // A rule is dropped before the move, which may clear the date, and set after it, from the new date.
@@ -103,6 +102,15 @@ export async function saveJob(w: Writer, input: JobInput): Promise<string> {
   if (rule) await setRecurrence(w, job.id, rule);
   if (job.status && job.status !== before.status) await setJobStatus(w, job.id, job.status);
   return job.id;
+}
+
+async function checkTransferable(r: Reader, id: string): Promise<void> {
+  if (await hasDocuments(r, id)) {
+    refuse('This job has documents, so it stays with its customer.', 'customerId');
+  }
+  if ((await readJobReports(r, id)).some((report) => report.signature)) {
+    refuse('This job has a signed report, so it stays with its customer.', 'customerId');
+  }
 }
 
 function checkDates(job: ValidJob, before: JobHead | null): void {

@@ -74,7 +74,7 @@ test.each([
 );
 
 test('nothing on a signed report changes until its signature is cleared', async () => {
-  const { book, id } = await begin();
+  const { book, jobId, id } = await begin();
   await book.write(putReportPhoto, photoOf(id));
   await book.write(signReport, id, SIGNATURE);
   expect((await book.read(readReport, id)).signature).toEqual({
@@ -86,9 +86,10 @@ test('nothing on a signed report changes until its signature is cleared', async 
     () => fillReport(book, id, { notes: 'Added later' }),
     () => book.write(putReportPhoto, photoOf(id, 'another')),
     () => book.write(removeReportPhoto, photoOf(id)),
+    async () => addJob(book, { id: jobId, customerId: await book.customer('Someone Else') }),
     () => book.write(deleteReport, id),
   ];
-  for (const change of changes) await expect(change()).rejects.toThrow('This report is signed.');
+  for (const change of changes) await expect(change()).rejects.toThrow('signed');
   await book.write(clearSignature, id);
   for (const change of changes) await change();
 });

@@ -95,7 +95,7 @@ const materialTable = (materials: Material[], format: Format) =>
   );
 
 const PHOTO_STYLE =
-  'display: block; max-width: 100%; max-height: 190pt; margin-bottom: 4pt; border-radius: 4pt';
+  'display: block; max-width: 100%; max-height: 160pt; margin-bottom: 4pt; border-radius: 4pt';
 
 /** Two to a row. A row is never split by a page break. */
 async function photoSection(files: Files, photos: ReportPhoto[]) {

@@ -57,13 +57,13 @@ export function ScheduleCalendar({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.xs, paddingBottom: space.xs },
+  card: { paddingBottom: space.xs },
   title: {
     flex: 1,
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingLeft: space.md,
+    paddingLeft: space.lg,
   },
 });
