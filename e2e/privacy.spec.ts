@@ -29,11 +29,19 @@ test('no record reaches monitoring, and with the switch off there are no calls',
   );
 
   const takeCalls = () => page.evaluate<unknown[][]>('monitorCalls.splice(0)');
+  // The same people are on every tab, so each must be in front before its rows are looked for.
+  async function onTab(name: string, ...taps: (string | RegExp)[]) {
+    await app.tap(name);
+    await page.getByRole('heading', { name, exact: true }).and(app.inFront).waitFor();
+    await app.tap(...taps);
+  }
   async function useTheApp() {
-    await app.tap('Leads', /Lee Example/, 'Back', 'Money', /INV-0002/, 'Back');
-    await app.tap('Customers', /Dana Sample/, 'Edit', 'Save');
+    await onTab('Leads', /Lee Example/, 'Back');
+    await onTab('Money', /INV-0002/, 'Back');
+    await onTab('Customers', /Dana Sample/, 'Edit', 'Save');
     await app.sees('That didn’t work');
-    await app.tap('Cancel', 'Back', 'Jobs', /Completed/);
+    await app.tap('Cancel', 'Back');
+    await onTab('Jobs', /boiler Completed/);
     await app.sees('Something went wrong');
     await app.tap('Back', 'Back', 'Home', 'Search');
     await page.getByRole('textbox').or(page.getByRole('searchbox')).last().fill(MARKER);

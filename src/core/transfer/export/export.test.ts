@@ -4,7 +4,9 @@ import { expect, test, vi } from 'vitest';
 import { readEveryRow } from '../../../../testing/contents';
 import { fillBook } from '../../../../testing/full-book';
 import { planFile } from '../../../../testing/imports';
-import { openBookOnDisk } from '../../../../testing/phones';
+import { nodeDevice } from '../../../../testing/node-device';
+import { openBookOnDisk, temporaryFolder } from '../../../../testing/phones';
+import { openStore } from '../../db/store';
 import { setArchived } from '../../records/archive';
 import { csvLines, decimal } from '../csv';
 import { shareAllSheets, shareSheet } from './export';
@@ -64,6 +66,25 @@ test('an accountant gets names beside ids, ISO dates and the amounts that were p
     Array(3).fill({ ...about, Document: 'INV-0001', Quantity: '0.5', Amount: '5.13' }),
   );
   expect((await exported(book, 'Payments')).toString('hex', 0, 3)).toBe('efbbbf');
+});
+
+test('no column of any sheet scans a table for each row', async () => {
+  const device = nodeDevice({ folder: temporaryFolder() });
+  const connection = await device.database.open();
+  device.database.open = async () => connection;
+  const query = vi.spyOn(connection, 'query');
+  const book = { device, ...(await openStore(device)) };
+  await shareAllSheets(device, book);
+
+  const pages = query.mock.calls.filter(([sql]) => sql.includes(' as c0'));
+  expect(pages.length).toBeGreaterThanOrEqual(SHEETS.length);
+  for (const [sql, parameters] of pages) {
+    const { rows } = await connection.query(`explain query plan ${sql}`, parameters);
+    const scans = rows.filter(({ detail }) =>
+      /^SCAN (?!(t|profile|json_each)\b)|B-TREE FOR ORDER BY/.test(detail),
+    );
+    expect(scans, sql).toEqual([]);
+  }
 });
 
 test('formulas stay text, and negative amounts stay numbers', () => {

@@ -56,11 +56,11 @@ async function writeSheet(
     .executeTakeFirstOrThrow();
 
   await files.writeText(path, BYTE_ORDER_MARK + csvLines([Object.keys(sheet.columns)]));
-  let rows: Values[] = [];
-  for (let done = 0; done < total; done += PAGE) {
+  let rows = await readPage(r, sheet);
+  for (let done = 0; rows.length > 0; done += PAGE) {
     onProgress(done / total);
-    rows = await readPage(r, sheet, rows.at(-1));
     await files.appendText(path, csvLines(rows.map(cellsOf)));
+    rows = await readPage(r, sheet, rows.at(-1));
   }
 }
 

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
@@ -35,4 +36,25 @@ test.each(samples)('%s imports with no manual mapping', async (name) => {
   }
   const reported = [...plan.skipped, ...plan.entries.filter((entry) => entry.duplicate)];
   expect(reported.map(({ row }) => row)).toEqual(expected.skipped.map(({ row }) => row));
+});
+
+test('import:preview prints records and skipped rows', () => {
+  const command = [
+    '--import',
+    'tsx',
+    'scripts/import-preview.ts',
+    join(FIXTURES, 'facebook-lead-ads.csv'),
+    '--as',
+    'lead',
+  ];
+  const { records, skipped } = JSON.parse(execFileSync(process.execPath, command));
+  expect(records[0]).toEqual({
+    name: 'Joaquín Bellaverde',
+    company: null,
+    phone: '+13035550150',
+    email: 'joaquin.b@example.com',
+    estValueCents: 0,
+    campaign: 'Spring Roofs',
+  });
+  expect(skipped).toEqual([{ row: 5, why: 'A lead needs a phone or an email.' }]);
 });
