@@ -52,8 +52,8 @@ test.each([
   expect(parseDecimal(text, 2, '.')).toHaveProperty('problem');
 });
 
-test('what is written reads back', () => {
-  fc.assert(
+test('what is written reads back', async () => {
+  await fc.assert(
     fc.property(
       fc.integer({ min: -(10 ** 12), max: 10 ** 12 }),
       fc.constantFrom(0, 2, 3, 4),

@@ -94,12 +94,12 @@ test('a price keeps its meaning on a document of the other kind', () => {
   expect(restatePrice(line(5000, 'tax'), { from: false, to: true }, [rate(10)])).toBe(5500);
 });
 
-test('portions never overshoot, and the last one leaves nothing', () => {
+test('portions never overshoot, and the last one leaves nothing', async () => {
   const pieces = fc.array(
     fc.record({ cents: fc.integer({ min: 1, max: 40 }), includesTax: fc.boolean() }),
     { minLength: 1, maxLength: 30 },
   );
-  fc.assert(
+  await fc.assert(
     fc.property(pieces, (taken) => {
       let left = totals(
         [line(sum(taken.map(({ cents }) => cents)), 'tax')],

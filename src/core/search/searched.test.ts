@@ -6,9 +6,9 @@ import { searched } from './searched';
 test('a search finds the same rows whether its terms are rare or common', async () => {
   const book = await openBook();
   await book.write(async (w) => {
-    for (let index = 0; index < 900; index += 1) {
+    for (let index = 0; index < 2400; index += 1) {
       await saveCustomer(w, {
-        name: `${index % 2 ? 'Zoë' : 'Ben'} ${index < 600 ? 'Ashford' : 'Holt'} ${index + 1}`,
+        name: `${index % 2 ? 'Zoë' : 'Ben'} ${index < 2100 ? 'Ashford' : 'Holt'} ${index + 1}`,
       });
     }
   });
@@ -24,9 +24,9 @@ test('a search finds the same rows whether its terms are rare or common', async 
     );
 
   const expected = {
-    '': 900,
-    ZOE: 450,
-    'ash zo': 300,
+    '': 2400,
+    ZOE: 1200,
+    'ash zo': 1050,
     'holt zo': 150,
     'zoe 900': 1,
     'ben 900': 0,

@@ -5,15 +5,15 @@ import type { Reader } from '../db/store';
 import type { SearchKind } from '../db/tables/search';
 import { termsOf } from './words';
 
-export const MAX_TERMS = 6;
+const MAX_TERMS = 6;
 /** Past this many matches, a page fills sooner by walking the list than by sorting them all. */
-const MANY = 400;
+const MANY = 1000;
 
-export const startsWith = (kind: string, term: string) =>
+const startsWith = (kind: string, term: string) =>
   sql`kind = ${kind} and word >= ${term} and word < ${`${term}\u{10ffff}`}`;
 
 // The offset stops SQLite from turning the test into a join, which would lose the list's order.
-export const hasAll = (kind: string, terms: string[], recordId: string) =>
+const hasAll = (kind: string, terms: string[], recordId: string) =>
   sql.join(
     [
       sql`true`,
@@ -65,7 +65,7 @@ export async function searched<Table extends keyof Schema>(
 }
 
 /** For each kind of record, the terms from rarest to commonest, and how often the rarest occurs. */
-export async function rankTerms(r: Reader, via: [kind: string, column: string][], terms: string[]) {
+async function rankTerms(r: Reader, via: [kind: string, column: string][], terms: string[]) {
   const counts = via.flatMap(([kind]) =>
     terms.map(
       (term) => sql`select ${kind} as kind, ${term} as term, count(*) as matches

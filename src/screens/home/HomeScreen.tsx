@@ -46,9 +46,9 @@ export function HomeScreen() {
       footer={<Button kind="main" icon={Plus} label="New" onPress={quickAdd} />}
     >
       <OwedCard />
-      <BackupPrompt />
-      <DueFollowUps />
       <TodaysJobs />
+      <DueFollowUps />
+      <BackupPrompt />
     </Screen>
   );
 }

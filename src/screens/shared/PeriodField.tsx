@@ -20,7 +20,7 @@ export function PeriodField({
   const { from, to } = value;
   const options = Object.entries(usualPeriods(today)).map(([label, period]) => ({ label, period }));
   const [name, setName] = useState(
-    options.findLast(({ period }) => period.from === from && period.to === to)?.label ?? OTHER,
+    options.find(({ period }) => period.from === from && period.to === to)?.label ?? OTHER,
   );
 
   async function choose() {
