@@ -18,8 +18,7 @@ test('no record reaches monitoring, and with the switch off there are no calls',
     await sql`create trigger fault before update on customers begin select raise(abort, new.name); end`.execute(
       db,
     );
-    await sql`update workReports set tasks = ${MARKER}`.execute(db);
-    await sql`update jobs set plan = ${MARKER} where status = 'Completed'`.execute(db);
+    await sql`update documents set signature = ${MARKER} where number = 'INV-0004'`.execute(db);
   });
   const backup = await backUp(book.device);
   const hosts = new Set<string>();
@@ -40,10 +39,10 @@ test('no record reaches monitoring, and with the switch off there are no calls',
     await onTab('Money', /INV-0002/, 'Back');
     await onTab('Customers', /Dana Sample/, 'Edit', 'Save');
     await app.sees('That didn’t work');
-    await app.tap('Cancel', 'Back');
-    await onTab('Jobs', /boiler Completed/);
+    await app.tap('Cancel', 'Back', 'Back');
+    await onTab('Money', /INV-0004/);
     await app.sees('Something went wrong');
-    await app.tap('Back', 'Back', 'Home', 'Search');
+    await app.tap('Back', 'Jobs', 'Home', 'Search');
     await page.getByRole('textbox').or(page.getByRole('searchbox')).last().fill(MARKER);
     await app.tap('Back');
     for (const state of ['hidden', 'visible']) {
