@@ -16,31 +16,20 @@ const { values: options } = parseArgs({
     out: { type: 'string', default: 'docs/images' },
     width: { type: 'string', default: '390' },
     height: { type: 'string', default: '844' },
-    book: { type: 'string' },
     dark: { type: 'boolean' },
-    'large-text': { type: 'boolean' },
     'skip-build': { type: 'boolean' },
   },
 });
 
-// A browser has no system text size, so this scales the type as a phone at 200% would.
-const LARGE_TEXT = `for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
-  for (const [property, largest] of [['fontSize', 20], ['lineHeight', 26]]) {
-    const size = parseFloat(style?.[property]);
-    if (size > 12) style[property] = size * (size > largest ? 1.3 : 2) + 'px';
-  }
-}`;
-
 async function main() {
   if (!options['skip-build']) buildForBrowser();
-  const book = options.book ?? (await sampleBook('demo', 1));
+  const book = await sampleBook('demo', 1);
   const screens = Object.entries(screensOf(book)).filter(([name]) =>
     new RegExp(options.only).test(name),
   );
   const { page, close } = await openProduction(book, { scale: 1.5 });
   await page.setViewportSize({ width: Number(options.width), height: Number(options.height) });
   await page.emulateMedia({ colorScheme: options.dark ? 'dark' : 'light' });
-  if (options['large-text']) await page.evaluate(LARGE_TEXT);
 
   mkdirSync(options.out, { recursive: true });
   for (const [name, url] of screens) {

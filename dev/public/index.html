@@ -19,6 +19,11 @@
         display: flex;
       }
 
+      /* A phone's multi-line fields grow with their text. */
+      textarea {
+        field-sizing: content;
+      }
+
       /* On a desktop, show the app at a phone's width. A touch device uses its whole screen. */
       @media (pointer: fine) and (min-width: 500px) {
         html {

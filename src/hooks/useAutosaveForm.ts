@@ -9,13 +9,14 @@ import { useFormValues } from './useFormValues';
 import { useLeaveGuard } from './useLeaveGuard';
 
 const PAUSE_MS = 400;
+const LONGEST_UNSAVED_MS = 2000;
 
 interface AutosaveOptions<Values> {
   initial: Values;
   save: (store: Store, values: Values) => Promise<unknown>;
 }
 
-/** A form that saves after each pause in typing, on leaving, and when the app is put away. */
+/** A form that saves as it is edited, after each pause, on leaving, and when the app is put away. */
 export function useAutosaveForm<Values extends FieldValues>({
   initial,
   save,
@@ -40,6 +41,15 @@ export function useAutosaveForm<Values extends FieldValues>({
     return isSaved;
   }
 
+  // A half-typed value is not worth a complaint. If it stays wrong, the pause will make one.
+  const saveAtOnce = useEffectEvent(() => {
+    const edit = edits.current;
+    save(store, form.getValues()).then(
+      () => edit === edits.current && setState('saved'),
+      () => undefined,
+    );
+  });
+
   const autosave = useEffectEvent(() => {
     const quietly = () => flush(save, { focus: false });
     // Only a failure goes through `run`, which would ignore a save that overlapped another.
@@ -48,6 +58,7 @@ export function useAutosaveForm<Values extends FieldValues>({
 
   const { subscribe } = form;
   useEffect(() => {
+    let lastSave = -Infinity;
     const unsubscribe = subscribe({
       formState: { values: true },
       callback: () => {
@@ -55,6 +66,10 @@ export function useAutosaveForm<Values extends FieldValues>({
         setState('unsaved');
         clearTimeout(timer.current);
         timer.current = setTimeout(() => autosave(), PAUSE_MS);
+        if (performance.now() - lastSave < LONGEST_UNSAVED_MS) return;
+        lastSave = performance.now();
+        // One tap may set several values, which must be saved together.
+        queueMicrotask(() => saveAtOnce());
       },
     });
     const putAway = AppState.addEventListener('change', () => autosave());

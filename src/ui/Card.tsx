@@ -40,7 +40,7 @@ export function Section({
 }) {
   return (
     <Stack gap="sm">
-      <Inline spread>
+      <Inline spread wrap>
         <Text variant="heading" role="heading">
           {title}
         </Text>

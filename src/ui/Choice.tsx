@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ChipRow } from './ChipRow';
 import { FieldFrame, type Labelled } from './Field';
 import { Text } from './Text';
 import { radius, size, space, useColors } from './theme';
@@ -85,15 +86,9 @@ export function Choice<Value>({ hint, error, ...chips }: ChoiceProps<Value> & La
 /** A single line of chips that narrows a list, scrolling to the screen's edges. */
 export function Filter<Value>(props: ChoiceProps<Value>) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
-      contentContainerStyle={styles.inset}
-    >
+    <ChipRow>
       <Chips {...props} />
-    </ScrollView>
+    </ChipRow>
   );
 }
 

@@ -78,7 +78,7 @@ export function Field({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const edge = error ? colors.danger : focused ? colors.accent : colors.outline;
-  const rows = 'multiline' in KINDS[kind] ? Math.max(2, input.value.split('\n').length) : 0;
+
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View
@@ -103,7 +103,7 @@ export function Field({
           style={[
             fieldStyles.input,
             { color: colors.ink },
-            rows > 0 && { minHeight: rows * 21 + 2 * space.md, textAlignVertical: 'top' },
+            'multiline' in KINDS[kind] && fieldStyles.growing,
           ]}
         />
         {suffix ? <Text ink="muted">{suffix}</Text> : null}
@@ -166,6 +166,7 @@ export const fieldStyles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  growing: { minHeight: 66, textAlignVertical: 'top' },
   focused: { outlineStyle: 'solid', outlineWidth: 1 },
   input: {
     flex: 1,

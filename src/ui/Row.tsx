@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Stack } from './layout';
 import { Text } from './Text';
 import { size, space, type Ink } from './theme';
 import { Touchable } from './Touchable';
@@ -29,28 +28,29 @@ export function Row({ title, detail, icon, ink, value, badge, onPress }: RowProp
   const content = (
     <>
       {icon && <Icon glyph={icon} ink={ink ?? 'muted'} />}
-      <Stack gap="none" fill>
-        <Text variant="strong" ink={ink} lines={3}>
-          {title}
-        </Text>
-        {caption !== '' && (
-          <Text variant="caption" lines={3}>
-            {caption}
+      <View style={styles.body}>
+        <View style={styles.leading}>
+          <Text variant="strong" ink={ink} lines={3}>
+            {title}
           </Text>
-        )}
-      </Stack>
-      {value || badge ? (
-        <View style={styles.trailing}>
-          {value ? (
-            <Text variant="strong" align="right">
-              {value}
+          {caption !== '' && (
+            <Text variant="caption" lines={3}>
+              {caption}
             </Text>
-          ) : null}
-          {badge}
+          )}
         </View>
-      ) : (
-        onPress && !ink && <Icon glyph={ChevronRight} ink="muted" size={20} />
-      )}
+        {value || badge ? (
+          <View style={styles.trailing}>
+            {value ? (
+              <Text variant="strong" align="right">
+                {value}
+              </Text>
+            ) : null}
+            {badge}
+          </View>
+        ) : null}
+      </View>
+      {onPress && !ink && !value && !badge && <Icon glyph={ChevronRight} ink="muted" size={20} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -95,7 +95,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  trailing: { maxWidth: '58%', alignItems: 'flex-end', gap: 2 },
+  // A value too wide to leave the title its share drops below it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
+  leading: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   factValue: { flexGrow: 1, flexShrink: 1 },
 });

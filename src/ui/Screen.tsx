@@ -60,15 +60,17 @@ export function Screen({
     >
       <View style={[styles.header, !isPushed && styles.largeHeader]}>
         {isPushed && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
-        <View style={styles.fill}>
-          <Text variant={isPushed ? 'heading' : 'title'} role="heading" lines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" lines={1}>
-              {subtitle}
+        <View style={styles.titles}>
+          <Compact>
+            <Text variant={isPushed ? 'heading' : 'title'} role="heading" lines={2}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" lines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Compact>
         </View>
         {actions}
       </View>
@@ -92,7 +94,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { backgroundColor: colors.ground }]}
           >
-            {footer}
+            <Compact>{footer}</Compact>
           </View>
         </KeyboardStickyView>
       ) : null}
@@ -114,7 +116,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: space.xs,
   },
-  largeHeader: { minHeight: 72, paddingLeft: space.lg, paddingVertical: space.md },
+  titles: { flex: 1, paddingVertical: space.sm, paddingRight: space.xs },
+  largeHeader: { minHeight: 72, paddingLeft: space.lg },
   content: { ...contentWidth, gap: space.lg, padding: space.lg, paddingTop: space.xs },
   footer: {
     ...contentWidth,

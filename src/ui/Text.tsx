@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useColors, type Ink } from './theme';
 
@@ -11,14 +11,22 @@ interface TextProps {
   role?: 'heading' | 'alert';
 }
 
+/** Body text at 200%. Type that starts larger grows less, as the systems' own titles do. */
+const LARGEST_SIZE = 34;
+const MostGrowth = createContext(2);
+
+/** Holds back the system text size where there is no room to scroll: bars, grids and columns. */
+export function Compact({ children }: { children: ReactNode }) {
+  return <MostGrowth value={1.3}>{children}</MostGrowth>;
+}
+
 export function Text({ children, variant = 'body', ink, align, lines, role }: TextProps) {
   const color = useColors()[ink ?? (variant === 'caption' ? 'muted' : 'ink')];
   return (
     <NativeText
       role={role}
       numberOfLines={lines}
-      // Type that is already large grows less, as the systems' own titles do.
-      maxFontSizeMultiplier={variant === 'figure' || variant === 'title' ? 1.3 : 2}
+      maxFontSizeMultiplier={Math.min(use(MostGrowth), LARGEST_SIZE / variants[variant].fontSize)}
       style={[styles.base, variants[variant], { color, textAlign: align ?? 'left' }]}
     >
       {children}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
-import { radius, size, space, useColors, type Tone } from './theme';
+import { radius, size, space, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 /** The colour of each series, in order. */
-export const SERIES_TONES: Tone[] = ['accent', 'success'];
+export const SERIES_TONES = ['accent', 'secondSeries'] as const;
 
 const percent = (fraction: number) => `${Math.max(0, fraction || 0) * 100}%` as const;
 
@@ -15,7 +15,7 @@ interface BarProps {
   value: string;
   /** Of the longest bar. */
   fraction: number;
-  tone?: Tone;
+  tone?: (typeof SERIES_TONES)[number];
   onPress: () => void;
 }
 

@@ -13,6 +13,8 @@ const light = {
   onAccent: '#ffffff',
   accent: '#6b2360',
   accentSoft: '#f4e6f1',
+  /** Beside the accent in charts. It differs in lightness too, for those who cannot tell hues. */
+  secondSeries: '#3f9d63',
   neutral: '#474145',
   neutralSoft: '#eee9e2',
   info: '#17457f',
@@ -40,6 +42,7 @@ const dark: Colors = {
   onAccent: '#2e0a28',
   accent: '#eab0df',
   accentSoft: '#40243b',
+  secondSeries: '#3f9d63',
   neutral: '#d9d1d5',
   neutralSoft: '#373135',
   info: '#b0d1fb',
