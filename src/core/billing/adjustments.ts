@@ -1,7 +1,8 @@
+import { sql } from 'kysely';
 import { object, string, type InferType } from 'yup';
 import { found, refuse } from '../base/refusal';
 import { optionalText, positiveCents, requiredDate, validate } from '../base/validation';
-import type { Writer } from '../db/store';
+import type { Reader, Writer } from '../db/store';
 import { readFormat } from '../settings/profile';
 import { logDocument, readDocumentHead } from './documents';
 import { checkNotFuture, methodSchema } from './payments';
@@ -24,6 +25,18 @@ export type AdjustmentInput = InferType<typeof adjustmentSchema>;
 export const adjustableCents = (kind: AdjustmentInput['kind'], balanceCents: number) =>
   Math.max(0, kind === 'refund' ? -balanceCents : balanceCents);
 
+/** What had been paid on an invoice by the end of a day, less what had been given back. */
+async function readCentsHeld(r: Reader, { invoiceId, date }: AdjustmentInput): Promise<number> {
+  const { rows } = await sql<{ cents: number | null }>`
+    select sum(cents) as cents from (
+      select date, allocations.amountCents as cents
+      from allocations cross join payments on id = paymentId where invoiceId = ${invoiceId}
+      union all
+      select date, -amountCents from adjustments where invoiceId = ${invoiceId} and kind = 'refund'
+    ) where +date <= ${date}`.execute(r.db);
+  return rows[0]?.cents ?? 0;
+}
+
 /** Records a refund or a write-off. */
 export async function adjustInvoice(w: Writer, input: AdjustmentInput): Promise<string> {
   const adjustment = validate(adjustmentSchema, input);
@@ -35,6 +48,11 @@ export async function adjustInvoice(w: Writer, input: AdjustmentInput): Promise<
     const limit = `${(await readFormat(w)).money(most)} ${kind === 'refund' ? 'due back' : 'owed'}`;
     refuse(`This is more than the ${limit}.`, 'amountCents');
   }
+  if (kind === 'writeOff' && adjustment.date < invoice.issueDate)
+    refuse('This cannot be before the invoice’s date.', 'date');
+  if (kind === 'refund' && amountCents > (await readCentsHeld(w, adjustment)))
+    refuse('This cannot be before the money was paid.', 'date');
+
   const id = w.newId();
   await w.db
     .insertInto('adjustments')

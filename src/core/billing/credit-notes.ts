@@ -34,13 +34,17 @@ export async function readCreditable(r: Reader, invoiceId: string) {
     .selectFrom('documents')
     .where('creditedInvoiceId', '=', invoiceId)
     .where('voidedOn', 'is', null);
-  const totals = await credits.select('byRate').execute();
+  const totals = await credits.select(['byRate', 'deductions']).execute();
   const credited = await credits
     .innerJoin('documentLines', 'documentId', 'id')
     .selectAll('documentLines')
     .execute();
   return {
     invoice,
+    /** The invoice's stages, until a credit note that stands has deducted them. */
+    stages: totals.some((credit) => fromJson(credit.deductions).length > 0)
+      ? []
+      : invoice.deductions,
     uncredited: remainderOf(
       invoice.byRate,
       totals.flatMap((credit) => fromJson(credit.byRate)),
@@ -53,7 +57,7 @@ export async function readCreditable(r: Reader, invoiceId: string) {
 }
 
 export function creditFigures(
-  { invoice, uncredited, lines }: Creditable,
+  { invoice, stages, uncredited, lines }: Creditable,
   amounts: number[],
   format: Format,
 ): Figures {
@@ -63,7 +67,7 @@ export function creditFigures(
       refuse(`At most ${format.money(leftCents)} is left on this line.`, `lineCents.${position}`);
   });
   const { pricesIncludeTax } = invoice;
-  const staged = invoice.deductions.flatMap((stage) => stage.byRate);
+  const staged = stages.flatMap((stage) => stage.byRate);
   const isLast = chosen.every(({ cents, leftCents }) => cents === leftCents);
 
   const byRate = isLast
@@ -92,7 +96,7 @@ export function creditFigures(
   const discounted = asPriced(combined([...byRate, ...(isLast ? staged : [])]), pricesIncludeTax);
   return {
     ...withRateTotals({ subtotalCents, discountCents: subtotalCents - discounted }, byRate),
-    deductions: isLast ? invoice.deductions : [],
+    deductions: isLast ? stages : [],
   };
 }
 

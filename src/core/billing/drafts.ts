@@ -9,6 +9,7 @@ import {
   optionalText,
   validate,
 } from '../base/validation';
+import { readLead } from '../contacts/leads';
 import { toFlag } from '../db/columns';
 import type { Writer } from '../db/store';
 import { hasContent, linesSchema } from '../pricing/lines';
@@ -116,6 +117,8 @@ export async function saveDraft(w: Writer, input: DraftInput): Promise<string> {
   if (await isIssued(w, id))
     refuse('This document has been issued, so its contents cannot change.');
 
+  // The lead may have been converted while the editor was open.
+  if (draft.leadId) draft.customerId = (await readLead(w, draft.leadId)).customerId;
   const lines = draft.lines.filter(hasContent);
   const stages = await readLiveStages(w, draft.sourceQuoteId);
   await putDraft(w, {

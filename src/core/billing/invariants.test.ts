@@ -7,6 +7,7 @@ import { sumBy } from '../base/money';
 import { Refusal } from '../base/refusal';
 import { saveCustomer } from '../contacts/customers';
 import { saveJob } from '../jobs/jobs';
+import { setJobStatus } from '../jobs/status';
 import { lineCents } from '../pricing/lines';
 import { asPriced, grossOf, hasNegative, remainderOf, taxOf } from '../pricing/rate-totals';
 import { mergeContacts } from '../records/merge';
@@ -15,11 +16,13 @@ import { readTaxEntries } from '../reports/tax-entries';
 import { readNumbering, saveNumbering } from '../settings/numbering';
 import { saveProfile } from '../settings/profile';
 import { adjustInvoice, undoAdjustment } from './adjustments';
+import { draftChosenJobs } from './combined-invoices';
 import { correctDocument, duplicateDocument } from './copies';
 import { issueCreditNote, readCreditable } from './credit-notes';
 import { readOwed } from './document-list';
 import { readDocument } from './documents';
 import { deleteDraft, saveDraft, toDraft } from './drafts';
+import { readDraftToEdit } from './editing';
 import { amendDocument, issueDocument, saveAndIssue } from './issuing';
 import { draftJobInvoice } from './job-invoices';
 import { addOpeningBalance } from './opening-balances';
@@ -37,6 +40,7 @@ import { removeTaxRate, saveTaxRate } from './rate-changes';
 import { issueReceipt } from './receipts';
 import { billStage } from './stages';
 import { readStatement } from './statements';
+import { readJobsToInvoice } from './to-invoice';
 import { voidDocument } from './voiding';
 
 const SEQUENCES = Number(process.env.SEQUENCES ?? 60);
@@ -97,6 +101,25 @@ const ACTIONS = {
   invoice: (w, c) =>
     saveAndIssue(w, { ...c.contents('invoice'), issueDate: shiftDate(c.date(), { days: 2 }) }),
   acceptedQuote: (w, c) => saveAndAccept(w, c.contents('quote')),
+  async quoteJob(w, c) {
+    const { draft } = await readDraftToEdit(w, {
+      id: w.newId(),
+      type: 'quote',
+      jobId: c.row('jobs').id,
+    });
+    return c.one([saveAndIssue, saveAndAccept])(w, { ...draft, lines: c.lines() });
+  },
+  async invoiceTogether(w, c) {
+    const { id, customerId } = c.row('jobs');
+    await setJobStatus(w, id, 'Completed');
+    const jobs = await readJobsToInvoice(w, { customerIds: [customerId] });
+    const drafts = await draftChosenJobs(
+      w,
+      customerId,
+      jobs.map((job) => job.id),
+    );
+    for (const draftId of drafts.slice(c.below(2))) await issueDocument(w, draftId);
+  },
   answer: (w, c) =>
     c.one([acceptQuote, declineQuote, reopenQuote])(
       w,
@@ -121,7 +144,8 @@ const ACTIONS = {
   convert: (w, c) =>
     c.one([convertQuote, convertQuote, draftQuoteInvoice])(w, c.withStatus('Accepted')),
   jobForQuote: (w, c) => createJobForQuote(w, c.withStatus('Accepted')),
-  job: (w, c) => saveJob(w, { customerId: c.customer(), title: 'Job', lines: c.lines() }),
+  job: (w, c) =>
+    saveJob(w, { customerId: c.customer(), title: 'Job', status: 'Completed', lines: c.lines() }),
   invoiceJob: async (w, c) => issueDocument(w, await draftJobInvoice(w, c.row('jobs').id)),
   pay(w, c) {
     const invoice = c.document((row) => row.balanceCents + row.writtenOffCents > 0);

@@ -22,9 +22,11 @@ export async function issueDocument(w: Writer, id: string): Promise<void> {
   const dates = datesOf(draft, profile, w.today);
   checkDueDate(dates);
 
-  if (document.correctsId) await voidDocument(w, document.correctsId);
+  const original = document.correctsId ? await readDocumentHead(w, document.correctsId) : null;
+  const takesOver = original !== null && original.status !== 'Void';
+  if (takesOver) await voidDocument(w, original.id);
   await seal(w, document, profile, { ...dates, terms: termsOf(draft, profile) });
-  const sources = document.type === 'invoice' ? await claimSources(w, document) : [];
+  const sources = document.type === 'invoice' ? await claimSources(w, document, { takesOver }) : [];
   // The lines of an invoice for several visits carry their dates, and would be no use again.
   if (sources.length <= 1) await rememberPrices(w, document);
 

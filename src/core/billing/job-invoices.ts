@@ -73,11 +73,18 @@ export async function draftJobInvoice(w: Writer, jobId: string): Promise<string>
   return id;
 }
 
-/** The time and materials to offer for a job's invoice. Null when there are none, or it is begun. */
+/** The time and materials to offer for a job's first invoice. Null with none, or once it is begun. */
 export async function readWorkToOffer(r: Reader, jobId: string) {
   const work = await readRecordedWork(r, jobId);
   const hasWork = work.minutes > 0 || work.materials.length > 0;
-  return hasWork && !(await readDraftId(r, jobId)) ? work : null;
+  if (!hasWork || (await readDraftId(r, jobId))) return null;
+  const invoiced = await r.db
+    .selectFrom('invoiceSources')
+    .select('invoiceId')
+    .where('jobId', '=', jobId)
+    .where('live', '=', 1)
+    .executeTakeFirst();
+  return invoiced ? null : work;
 }
 
 /** Like `draftJobInvoice`, with the chosen recorded work as further lines of a new draft. */

@@ -5,6 +5,7 @@ import { readJob, saveJob } from '../jobs/jobs';
 import { saveDraft, toDraft } from './drafts';
 import { issueDocument } from './issuing';
 import { readJobBilling } from './job-invoices';
+import { convertLead } from './lead-conversion';
 import {
   acceptQuote,
   convertQuote,
@@ -154,4 +155,11 @@ test('a draft final invoice follows a voided stage, and cannot undercut a live o
   );
   await book.write(voidDocument, deposit.id);
   expect((await book.document(draft.id)).totalCents).toBe(10_000);
+});
+
+test('a quote begun for a lead who has since been converted goes to the customer', async () => {
+  const leadId = await book.write(saveLead, { name: 'Lee Sample', phone: '555 0101' });
+  const converted = await book.write(convertLead, leadId);
+  const quoteId = await book.acceptedQuote(null, [line(5000)], { leadId });
+  expect((await book.document(quoteId)).customerId).toBe(converted);
 });

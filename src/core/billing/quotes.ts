@@ -8,7 +8,7 @@ import { logDocument, readDocument, readDocumentHead, updateDocument } from './d
 import { saveDraft, toDraft, type DraftInput } from './drafts';
 import { issueDocument } from './issuing';
 import { convertLead } from './lead-conversion';
-import { checkUnbilled, refreshJobBilled } from './sources';
+import { adoptJobInvoice, checkUnbilled, refreshJobBilled } from './sources';
 import { checkQuoteUninvoiced, readQuoteDrafts } from './voiding';
 
 const MAX_JOB_TITLE = 80;
@@ -22,6 +22,7 @@ async function answerQuote(w: Writer, id: string, status: 'Sent' | 'Accepted' | 
   await checkQuoteUninvoiced(w, id);
   await updateDocument(w, id, { status });
   await logDocument(w, quote, status === 'Sent' ? 'reopened' : status.toLowerCase());
+  if (status === 'Accepted' && quote.jobId) await adoptJobInvoice(w, quote.jobId, id);
   await refreshJobBilled(w, quote.jobId);
   return quote;
 }
@@ -103,7 +104,6 @@ export async function createJobForQuote(w: Writer, quoteId: string) {
     title: quote.lines[0]?.description.split('\n')[0]?.slice(0, MAX_JOB_TITLE),
     siteAddress: quote.siteAddress ?? quote.letterhead?.to.address,
     status: 'Scheduled',
-
     customerId: quote.customerId,
     pricesIncludeTax: quote.pricesIncludeTax,
     lines: quote.lines,
@@ -113,7 +113,10 @@ export async function createJobForQuote(w: Writer, quoteId: string) {
     .updateTable('documents')
     .set({ jobId })
     .where((eb) =>
-      eb('id', '=', quoteId).or('id', 'in', invoices).or('creditedInvoiceId', 'in', invoices),
+      eb('id', '=', quoteId)
+        .or('correctsId', '=', quoteId)
+        .or('id', 'in', invoices)
+        .or('creditedInvoiceId', 'in', invoices),
     )
     .execute();
   await w.db.updateTable('invoiceSources').set({ jobId }).where('quoteId', '=', quoteId).execute();

@@ -59,8 +59,10 @@ export async function settleInvoice(w: Writer, id: string, cause: Cause = {}): P
         invoiceId: id,
         kind: 'recovery',
         amountCents: recovered,
-        date: w.today,
         ...cause,
+        // A payment found late cannot take a write-off back before it was made.
+        date: sql`max(${cause.date ?? w.today},
+          (select max(date) from adjustments where invoiceId = ${id} and kind = 'writeOff'))`,
       })
       .execute();
     return settleInvoice(w, id);

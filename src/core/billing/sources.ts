@@ -1,8 +1,9 @@
 import { sumBy } from '../base/money';
 import { refuse } from '../base/refusal';
 import type { Reader, Writer } from '../db/store';
+import { readJobHead } from '../jobs/job-rows';
 import { setJobBilled } from '../jobs/jobs';
-import { readDocumentHead, type DocumentHead } from './documents';
+import { readDocument, readDocumentHead, type DocumentHead } from './documents';
 
 /** Keeps a quote or a job from being billed twice. */
 
@@ -10,6 +11,8 @@ export interface Source {
   jobId: string | null;
   quoteId: string | null;
 }
+
+type Claimant = Pick<DocumentHead, 'id' | 'customerId' | 'jobId' | 'sourceQuoteId'>;
 
 export function readSources(r: Reader, invoiceId: string): Promise<Source[]> {
   return r.db
@@ -48,7 +51,11 @@ export async function checkUnbilled(r: Reader, source: Source): Promise<void> {
   if (source.quoteId) {
     const quote = await readDocumentHead(r, source.quoteId);
     if (invoice) refuse(`Quote ${quote.number} is already billed on ${invoice.number}.`);
-    if (quote.status !== 'Accepted') refuse('Only an accepted quote can be invoiced.');
+    if (quote.status !== 'Accepted') {
+      const standing = quote.status === 'Sent' ? 'unanswered' : quote.status.toLowerCase();
+      const which = quote.number ? ` ${quote.number} is ${standing}.` : '';
+      refuse(`Only an accepted quote can be invoiced.${which}`);
+    }
   } else if (source.jobId) {
     if (invoice)
       refuse(`This job is already billed on ${invoice.number}. Quote any extra work.`, 'jobId');
@@ -57,17 +64,35 @@ export async function checkUnbilled(r: Reader, source: Source): Promise<void> {
   }
 }
 
+async function checkSameParties(r: Reader, invoice: Claimant, sources: Source[]): Promise<void> {
+  if (invoice.jobId && !sources.some(({ jobId }) => jobId === invoice.jobId))
+    refuse('This invoice was drafted for another job.', 'jobId');
+  const stranger = await r.db
+    .selectFrom('invoiceSources')
+    .innerJoin('jobs', 'id', 'jobId')
+    .select('title')
+    .where('invoiceId', '=', invoice.id)
+    .where('customerId', '<>', invoice.customerId)
+    .executeTakeFirst();
+  if (stranger) refuse(`“${stranger.title}” is another customer’s job.`, 'customerId');
+}
+
+/** An invoice that `takesOver` from the one it corrects has the right to all that one billed. */
 export async function claimSources(
   w: Writer,
-  invoice: Pick<DocumentHead, 'id' | 'jobId' | 'sourceQuoteId'>,
+  invoice: Claimant,
+  { takesOver }: { takesOver: boolean },
 ): Promise<Source[]> {
   const sources = await readSources(w, invoice.id);
+  const isInherited = takesOver && sources.length > 0;
   if (sources.length === 0) {
     if (!invoice.jobId && !invoice.sourceQuoteId) return [];
     sources.push({ jobId: invoice.jobId, quoteId: invoice.sourceQuoteId });
     await addSources(w, invoice.id, sources);
+  } else {
+    await checkSameParties(w, invoice, sources);
   }
-  for (const source of sources) await checkUnbilled(w, source);
+  if (!isInherited) for (const source of sources) await checkUnbilled(w, source);
   await w.db
     .updateTable('invoiceSources')
     .set({ live: 1 })
@@ -75,6 +100,30 @@ export async function claimSources(
     .execute();
   for (const { jobId } of sources) await refreshJobBilled(w, jobId);
   return sources;
+}
+
+/**
+ * A job is often done and invoiced before anyone marks its quote accepted. If that invoice came
+ * after the quote and repeats its total or one of its lines, it is the quote's invoice.
+ */
+export async function adoptJobInvoice(w: Writer, jobId: string, quoteId: string): Promise<void> {
+  const billing = await readBillingInvoice(w, { jobId, quoteId: null });
+  if (!billing || billing.id < quoteId) return;
+  const invoice = await readDocument(w, billing.id);
+  const quote = await readDocument(w, quoteId);
+  const quoted = new Set(quote.lines.map((line) => line.description.split('\n')[0]));
+  const isSameWork =
+    invoice.totalCents === quote.totalCents ||
+    invoice.lines.some((line) => quoted.has(line.description.split('\n')[0]));
+  if (!isSameWork) return;
+
+  const correction = w.db.selectFrom('documents').select('id').where('correctsId', '=', invoice.id);
+  await w.db
+    .updateTable('invoiceSources')
+    .set({ quoteId })
+    .where('jobId', '=', jobId)
+    .where((eb) => eb('invoiceId', '=', invoice.id).or('invoiceId', 'in', correction))
+    .execute();
 }
 
 export async function releaseSources(w: Writer, invoiceId: string): Promise<void> {
@@ -114,6 +163,9 @@ export async function refreshJobBilled(w: Writer, jobId: string | null): Promise
   const quotes = await readAcceptedQuotes(w, jobId);
   const billed = quotes.length
     ? quotes.every((quote) => quote.isBilled)
-    : (await readBillingInvoice(w, { jobId, quoteId: null })) !== undefined;
+    : Boolean(
+        (await readBillingInvoice(w, { jobId, quoteId: null })) ??
+        (await readJobHead(w, jobId)).billedElsewhere,
+      );
   await setJobBilled(w, jobId, billed);
 }

@@ -105,6 +105,7 @@ export async function insertJobRows(w: Writer, jobs: NewJobRow[]): Promise<void>
     visitNumber: job.visitNumber,
     plan: job.plan && toJson(job.plan),
     billed: toFlag(job.billed ?? false),
+    billedElsewhere: toFlag(job.billed ?? false),
     createdAt: w.now,
     updatedAt: w.now,
   }));

@@ -21,10 +21,10 @@ const underJobsOf = (id: string) =>
 /** Why a record cannot be deleted, or null when it can. */
 async function findObstacle(r: Reader, owner: Owner): Promise<string | null> {
   const { kind, column, id } = identify(owner);
-  const own = sql`${sql.ref(column)} = ${id}`;
+  const theirs = sql`${sql.ref(column)} = ${id} or ${underJobsOf(id)}`;
   const because = (what: string) =>
     `This ${kind} has ${what}, so it cannot be deleted. It can be archived.`;
-  if (await (kind === 'job' ? hasDocuments(r, id) : count(r, 'documents', own)))
+  if (await (kind === 'job' ? hasDocuments(r, id) : count(r, 'documents', theirs)))
     return because('documents');
   const signed = sql`${underJobsOf(id)} and signature is not null`;
   return (await count(r, 'workReports', signed)) ? because('a signed report') : null;

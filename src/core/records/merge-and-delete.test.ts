@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { line, openBook, type Book } from '../../../testing/book';
 import { attachFiles, listAttachments } from '../attachments/attachments';
 import { readCustomerBalance } from '../billing/document-list';
+import { saveDraft } from '../billing/drafts';
 import { convertLead } from '../billing/lead-conversion';
 import { listCustomers, readCustomer } from '../contacts/customers';
 import { readLead, saveLead } from '../contacts/leads';
@@ -239,4 +240,12 @@ test('archiving warns of debts and open jobs, and only moves a customer between 
   expect(await book.read(listArchived, 'customer')).toMatchObject([{ name: 'Lee Sample' }]);
   await book.write(setArchived, { customerId }, false);
   expect(await book.read(listCustomers, {})).toHaveLength(1);
+});
+
+test('a draft that names only a customer’s job blocks their deletion too', async () => {
+  const book = await openBook();
+  const customerId = await book.customer();
+  const jobId = await book.write(saveJob, { customerId, title: 'Fence' });
+  await book.write(saveDraft, { type: 'invoice', jobId });
+  await expect(book.write(deleteRecord, { customerId })).rejects.toThrow('has documents');
 });

@@ -116,3 +116,21 @@ test('customers are ranked, quotes counted, and every figure is the sum of its r
     }
   }
 });
+
+test('a credit moves tax already counted as paid, on the credit’s own date', async () => {
+  const invoiceId = await book.invoice(customerId, [line(10_000, book.tax), line(10_000)]);
+  await book.pay(invoiceId, 10_000);
+  const filed = { 'Sales tax 10%': [476, 4762], 'No tax': [0, 4762] };
+
+  book.device.setClock('2027-04-02T09:00');
+  const creditId = await book.write(issueCreditNote, { invoiceId, lineCents: [10_000] });
+  expect(await figures('taxReceived', MARCH)).toEqual(filed);
+  expect(await figures('taxReceived', { ...MARCH, to: APRIL.to })).toEqual({
+    'Sales tax 10%': [0, 0],
+    'No tax': [0, 10_000],
+  });
+
+  book.device.setClock('2027-05-02T09:00');
+  await book.write(voidDocument, creditId);
+  expect(await figures('taxReceived', { ...MARCH, to: MAY.to })).toEqual(filed);
+});

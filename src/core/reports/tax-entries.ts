@@ -43,7 +43,8 @@ interface Credit {
 
 /**
  * Each payment or refund carries the change in its invoice's paid share. The share is worked out
- * from everything paid so far, so an invoice's entries add up to its tax with no cent adrift.
+ * from everything paid so far, so an invoice's entries add up to its tax with no cent adrift. A
+ * credit note moves no money, but can move what was paid from one tax to another.
  */
 async function byPaymentDate(r: Reader, { from, to }: Period): Promise<TaxEntry[]> {
   const { rows } = await sql<Stored>`
@@ -52,6 +53,9 @@ async function byPaymentDate(r: Reader, { from, to }: Period): Promise<TaxEntry[
       where date between ${from} and ${to}
       union
       select invoiceId from adjustments where kind = 'refund' and date between ${from} and ${to}
+      union
+      select creditedInvoiceId from documents where type = 'creditNote'
+        and (issueDate between ${from} and ${to} or voidedOn between ${from} and ${to})
     )
     select cash.*, byRate from (
       select id || ' ' || invoiceId as id, date, 'payment' as event, invoiceId as documentId,
@@ -60,8 +64,15 @@ async function byPaymentDate(r: Reader, { from, to }: Period): Promise<TaxEntry[
       union all
       select id, date, 'refund', invoiceId, -amountCents
       from adjustments where kind = 'refund' and invoiceId in moved
+      union all
+      select id, issueDate, 'document', creditedInvoiceId, 0
+      from documents where creditedInvoiceId in moved
+      union all
+      select id || ' void', voidedOn, 'document', creditedInvoiceId, 0
+      from documents where creditedInvoiceId in moved
     ) as cash cross join documents on documents.id = documentId
-    where date <= ${to} order by documentId, date, cash.id`.execute(r.db);
+    where +date <= ${to}
+    order by documentId, date, cash.id`.execute(r.db);
   const credits = await readCreditsByInvoice(r);
 
   const entries: TaxEntry[] = [];
@@ -75,8 +86,10 @@ async function byPaymentDate(r: Reader, { from, to }: Period): Promise<TaxEntry[
       .flatMap((credit) => fromJson(credit.byRate));
     const cents = before.cents + row.cents;
     const share = paidShare(cents, fromJson(row.byRate), credited);
-    if (date >= from)
-      entries.push({ id, date, event, documentId, byRate: remainderOf(share, before.share) });
+    const byRate = remainderOf(share, before.share).filter(
+      (total) => total.netCents !== 0 || total.taxCents.some((tax) => tax !== 0),
+    );
+    if (date >= from) entries.push({ id, date, event, documentId, byRate });
     before = { documentId, cents, share };
   }
   return entries;

@@ -64,6 +64,8 @@ export interface JobTables {
     pricesIncludeTax: Flag;
     /** Nothing on the job is left to invoice. Billing keeps it true through `setJobBilled`. */
     billed: Generated<Flag>;
+    /** The job's own work was invoiced before it was imported. */
+    billedElsewhere: Generated<Flag>;
     noCharge: Generated<Flag>;
     archived: Generated<Flag>;
     createdAt: Timestamp;

@@ -38,6 +38,7 @@ export async function createJobs(db: Db): Promise<void> {
       plan: optional(text),
       pricesIncludeTax: flag,
       billed: flag,
+      billedElsewhere: flag,
       noCharge: flag,
       archived: flag,
       createdAt: text,
