@@ -3,6 +3,7 @@ import type { Reader, Store, Writer } from '../db/store';
 import { draftTogether } from './combined-invoices';
 import { documentSummaries, type DocumentSummary } from './document-list';
 import { issueDocument } from './issuing';
+import { setToShare } from './share-queue';
 import {
   countToInvoice,
   customersToInvoice,
@@ -59,10 +60,15 @@ export async function draftAllInvoices(
   return runSteps(steps, onProgress);
 }
 
+async function issueToShare(w: Writer, id: string): Promise<void> {
+  await issueDocument(w, id);
+  await setToShare(w, [id], true);
+}
+
 export function issueAllInvoices(store: Store, drafts: DocumentSummary[], onProgress?: OnProgress) {
   const steps = drafts.map(({ id, addressee }) => ({
     name: addressee,
-    work: () => store.write(issueDocument, id),
+    work: () => store.write(issueToShare, id),
   }));
   return runSteps(steps, onProgress);
 }

@@ -41,7 +41,7 @@ export async function voidDocument(w: Writer, id: string): Promise<void> {
   if (document.status === 'Void') return;
   await checkVoidable(w, document);
   const voidedOn = document.issueDate > w.today ? document.issueDate : w.today;
-  await updateDocument(w, id, { status: 'Void', voidedOn, balanceCents: 0 });
+  await updateDocument(w, id, { status: 'Void', voidedOn, balanceCents: 0, toShare: 0 });
   await logDocument(w, document, 'voided');
 
   await releaseSources(w, id);

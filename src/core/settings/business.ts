@@ -26,7 +26,10 @@ export async function saveBusinessSettings(
   await saveProfile(w, input);
   const { taxPpm } = validate(taxSchema, input);
   if (taxPpm !== null) {
-    await addTaxRate(w, { parts: [{ name: regionalDefaults(w.locale).taxName, ppm: taxPpm }] });
+    const { taxName, taxInvoiceTitle } = regionalDefaults(w.locale);
+    await addTaxRate(w, { parts: [{ name: taxName, ppm: taxPpm }] });
+    if ((await readProfile(w)).invoiceTitle === 'Invoice')
+      await saveProfile(w, { invoiceTitle: taxInvoiceTitle });
   }
   if (input.numbering) await saveNumbering(w, { numbering: input.numbering });
 }

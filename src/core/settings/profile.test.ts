@@ -46,3 +46,12 @@ test('a payment link gains its scheme, and is filled in as text', async () => {
     );
   }
 });
+
+test.each([
+  ['AU', 100_000, 'Tax Invoice'],
+  ['AU', null, 'Invoice'],
+  ['GB', 200_000, 'Invoice'],
+])('in %s with a rate of %s, invoices are titled %s', async (region, taxPpm, title) => {
+  const book = await openBook({ locale: { region }, business: { taxPpm } });
+  expect((await book.read(readProfile)).invoiceTitle).toBe(title);
+});

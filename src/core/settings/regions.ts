@@ -2,6 +2,7 @@ import { isCurrency } from '../base/currencies';
 import type { Locale } from '../base/device';
 import type { Paper } from '../base/services/printer';
 
+const SAYS_TAX_INVOICE = ['AU', 'NZ'];
 const LETTER_REGIONS = 'US CA MX PR PH CL CO CR GT NI PA SV VE BZ'.split(' ');
 
 const TAX_WORDS: Record<string, { taxName: string; taxIdLabel: string }> = {
@@ -17,6 +18,8 @@ const TAX_WORDS: Record<string, { taxName: string; taxIdLabel: string }> = {
 export function regionalDefaults({ region, currency }: Locale) {
   const paper: Paper = LETTER_REGIONS.includes(region ?? '') ? 'Letter' : 'A4';
   return {
+    /** Some tax offices require these words of a business that charges tax. */
+    taxInvoiceTitle: SAYS_TAX_INVOICE.includes(region ?? '') ? 'Tax Invoice' : 'Invoice',
     paper,
     currency: currency && isCurrency(currency) ? currency : 'USD',
     ...(TAX_WORDS[region ?? ''] ?? { taxName: 'Tax', taxIdLabel: 'Tax ID' }),

@@ -95,6 +95,8 @@ export interface BillingTables {
     signature: Json<Signature> | null;
     voidedOn: CalendarDate | null;
     chasedOn: CalendarDate | null;
+    /** Issued in a run, and not yet shared with its customer. */
+    toShare: Generated<Flag>;
     createdAt: Timestamp;
   };
   documentLines: Line & {
