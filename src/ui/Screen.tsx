@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { Compact, Text } from './Text';
 import { contentWidth, size, space, useColors } from './theme';
 
 export interface ScreenProps {
