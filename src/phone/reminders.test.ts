@@ -4,6 +4,7 @@ import { reminders } from './reminders';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  PermissionStatus: { DENIED: 'denied' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -46,7 +47,20 @@ test('notifications without exact alarms are inexact, and asking offers those', 
   expect(Notifications.requestExactAlarmPermissionsAsync).toHaveBeenCalled();
 });
 
+test('notifications that are switched off count as refused, though the permission is held', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: true });
+  expect(await reminders.permission()).toBe('refused');
+});
+
+test('nothing is scheduled without permission', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
+  await reminders.replaceAll([{ id: 'soon', at: new Date(Date.now() + 3_600_000) }]);
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
 test('only stale notifications are cancelled, and a past date is skipped', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
     { identifier: 'stale' },
     { identifier: 'soon' },

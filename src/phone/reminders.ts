@@ -11,9 +11,11 @@ const createChannel = () =>
   });
 
 async function permission(): Promise<ReminderPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
   // Android's status reads "denied" before it has ever asked, so it cannot tell the two apart.
   if (!granted) return canAskAgain ? 'unasked' : 'refused';
+  // Android can hold the permission while the app's notifications are switched off.
+  if (status === Notifications.PermissionStatus.DENIED) return 'refused';
   return (await Notifications.getExactAlarmPermissionsAsync()).granted ? 'granted' : 'inexact';
 }
 
@@ -52,7 +54,9 @@ export const reminders: Reminders = {
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
       if (!ids.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
     }
-    if (wanted.length > 0) await createChannel();
+    // iOS can reject a notification that it may not show. A change of permission calls this again.
+    if (wanted.length === 0 || !(await Notifications.getPermissionsAsync()).granted) return;
+    await createChannel();
     for (const reminder of wanted) await schedule(reminder);
   },
 

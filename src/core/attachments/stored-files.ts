@@ -1,7 +1,8 @@
 import type { Device } from '../base/device';
 import { safeFileName } from '../base/file-names';
 import { refuse } from '../base/refusal';
-import { SCRATCH_FOLDER, STORED_FOLDER } from '../base/services/files';
+import { newScratchFolder } from '../base/scratch';
+import { STORED_FOLDER } from '../base/services/files';
 import type { PickedFile } from '../base/services/pickers';
 import { storeImage } from '../base/stored-images';
 
@@ -70,7 +71,7 @@ export async function shareFile(device: Device, file: NamedFile): Promise<void> 
   await checkPresent(device, file);
   const { stem, extension } = splitName(file.name);
   const name = [safeFileName(stem), extension].filter(Boolean).join('.');
-  const copy = `${SCRATCH_FOLDER}/${device.randomUuid()}/${name}`;
+  const copy = `${newScratchFolder(device)}/${name}`;
   await device.files.copy(file.filePath, copy);
   await device.share(copy, file.mime);
 }

@@ -70,3 +70,9 @@ test('what is written reads back', async () => {
     { seed: 1, numRuns: 1000 },
   );
 });
+
+test('an Arabic keypad’s digits and marks are read, and a superscript is not a digit', () => {
+  expect(parseDecimal('١٬٢٥٠٫٥', 2, '.')).toEqual({ value: 125_050 });
+  expect(parseDecimal('١٫٢٥٠', 3, ',')).toEqual({ value: 1250 });
+  expect(parseDecimal('2²', 3, '.')).toHaveProperty('problem');
+});

@@ -1,5 +1,6 @@
 import { isCurrency } from './currencies';
 import type { Locale } from './device';
+import { withPlainDigits } from './text';
 
 type DecimalMark = Locale['decimalMark'];
 
@@ -8,6 +9,7 @@ export type ParsedDecimal = { value: number } | { problem: string };
 
 const UNCLEAR = { problem: 'This is not a clear number. Use digits and one decimal mark.' };
 const MAX_DIGITS = 15;
+const ARABIC_DECIMAL_MARK = '\u066b';
 
 // "¢" is left out on purpose: 50¢ is not 50.
 const SYMBOL = '[A-Z]{0,2}[$£€¥₹₩₪₱₦₺₽฿₫₴]|kr\\.?|zł|Kč|R';
@@ -17,7 +19,13 @@ const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}$|^[1-9]\d?(,\d{2})+,\d{3
 
 /** Reads a number as people type it: `47,50`, `1,250.00`, `$ 80`, `.5`. It never guesses. */
 export function parseDecimal(typed: string, decimals: number, mark: DecimalMark): ParsedDecimal {
-  const signed = typed.normalize('NFKC').replace(/[−–]/g, '-').replace(/’/g, "'").trim();
+  // Normalising would read 2² as 22.
+  if (/\p{No}/u.test(typed)) return UNCLEAR;
+  const signed = withPlainDigits(typed)
+    .replace(/[−–]/g, '-')
+    .replace(/[’\u066c]/g, "'")
+    .replace(ARABIC_DECIMAL_MARK, mark)
+    .trim();
   const negative = /^[^\d]*-/.test(signed);
   const text = withoutCurrency((negative ? signed.replace('-', '') : signed).trim());
   if (!/^[\d.,' ]+$/.test(text) || !/\d/.test(text)) return UNCLEAR;

@@ -41,6 +41,9 @@ export const optionalDate = () =>
 
 export const requiredDate = () => optionalDate().required('Choose a date.');
 
+export const optionalTime = () =>
+  optionalText().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
+
 export function wholeNumber(min: number, max: number, message: string) {
   return number().typeError(message).integer(message).min(min, message).max(max, message);
 }

@@ -1,11 +1,14 @@
 import { beforeEach, expect, test } from 'vitest';
 import { line, openBook } from '../../../testing/book';
-import { adjustInvoice } from './adjustments';
+import { setArchived } from '../records/archive';
+import { adjustInvoice, undoAdjustment } from './adjustments';
 import { issueCreditNote } from './credit-notes';
+import { readOwed } from './document-list';
 import { convertQuote } from './quotes';
 import { billStage } from './stages';
 import { readStatement } from './statements';
 import { voidDocument } from './voiding';
+import { standingOf } from './wording';
 
 let book, customerId, invoiceId;
 beforeEach(async () => {
@@ -26,6 +29,24 @@ test('a refund cannot be dated before the money that it gives back', async () =>
   await expect(adjust('refund', 1, '2027-03-07')).rejects.toHaveProperty('fields.date');
   await adjust('refund', 8000, '2027-03-08');
   expect((await book.document(invoiceId)).balanceCents).toBe(0);
+});
+
+test('an invoice settled with no money says how, and is owed again when that is undone', async () => {
+  const standing = async () => standingOf(await book.document(invoiceId));
+  const writeOffId = await adjust('writeOff', 10_000, '2027-03-09');
+  expect(await standing()).toBe('Written off');
+  await book.write(undoAdjustment, writeOffId);
+  const creditId = await book.write(issueCreditNote, { invoiceId, lineCents: [10_000] });
+  expect(await standing()).toBe('Credited');
+  await expect(book.write(voidDocument, invoiceId)).rejects.toThrow('credit notes');
+  await book.write(voidDocument, creditId);
+  expect(await standing()).toBe('Unpaid');
+});
+
+test('an archived customer’s debt still counts, and an invoice of zero is paid', async () => {
+  expect((await book.document(await book.invoice(customerId, [line(0)]))).status).toBe('Paid');
+  await book.write(setArchived, { customerId }, true);
+  expect(await book.read(readOwed)).toMatchObject({ count: 1, cents: 10_000 });
 });
 
 test('a write-off cannot be dated before its invoice', async () => {

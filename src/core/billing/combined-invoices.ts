@@ -1,6 +1,7 @@
 import type { Format } from '../base/format';
 import { sumBy } from '../base/money';
 import { refuse } from '../base/refusal';
+import { firstLine } from '../base/text';
 import type { Writer } from '../db/store';
 import type { Line } from '../db/tables/pricing';
 import { MAX_LINES, singleLine } from '../pricing/lines';
@@ -64,7 +65,7 @@ function labelledLines(
     const label = [
       job.scheduledOn && format.date(job.scheduledOn),
       job.title !== line.description && job.title,
-      !sharedSite && job.siteAddress?.split('\n')[0],
+      !sharedSite && firstLine(job.siteAddress),
       orderReference,
     ];
     return { ...line, description: `${line.description}\n${label.filter(Boolean).join(' · ')}` };

@@ -6,7 +6,7 @@ import type { Deduction } from '../db/tables/billing';
 import type { TaxRate } from '../db/tables/settings';
 import { asPriced, hasNegative, netOf, remainderOf } from '../pricing/rate-totals';
 import { taxSummary } from '../pricing/tax-summary';
-import { computeTotals, withRateTotals, type Priced } from '../pricing/totals';
+import { computeTotals, withRateTotals, type Priced, type Totals } from '../pricing/totals';
 import { partLabel } from '../settings/tax-rates';
 import type { DocumentHead, Figures } from './documents';
 
@@ -24,6 +24,12 @@ export async function readLiveStages(r: Reader, quoteId: string | null): Promise
   return stages.map((stage) => ({ number: stage.number ?? '', byRate: fromJson(stage.byRate) }));
 }
 
+export const lessStages = ({ byRate }: Totals, stages: Deduction[]) =>
+  remainderOf(
+    byRate,
+    stages.flatMap((stage) => stage.byRate),
+  );
+
 /** A document's totals, less the stages that were billed before it. */
 export function computeFigures(
   priced: Priced,
@@ -32,10 +38,7 @@ export function computeFigures(
 ): Figures {
   const totals = computeTotals(priced, rates);
   if (deductions.length === 0) return { ...totals, deductions };
-  const byRate = remainderOf(
-    totals.byRate,
-    deductions.flatMap((stage) => stage.byRate),
-  );
+  const byRate = lessStages(totals, deductions);
   if (hasNegative(byRate)) {
     refuse('The lines must cover what the stage invoices have billed, at each tax rate.', 'lines');
   }

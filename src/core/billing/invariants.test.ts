@@ -302,6 +302,8 @@ async function checkTax(r, { documents }) {
     if (invoice.balanceCents !== 0 || invoice.writtenOffCents !== 0) continue;
     const credits = live.filter((row) => row.creditedInvoiceId === invoice.id);
     assert.equal(taxOf(share), invoice.taxCents - sumBy(credits, (credit) => credit.taxCents));
+    const accounted = [...share, ...credits.flatMap((credit) => credit.byRate)];
+    assert(!hasNegative(remainderOf(invoice.byRate, accounted)), 'paid under the wrong tax');
   }
 }
 

@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { line, openBook } from '../../../testing/book';
 import { readLead, saveLead } from '../contacts/leads';
 import { readJob, saveJob } from '../jobs/jobs';
+import { issueCreditNote } from './credit-notes';
 import { saveDraft, toDraft } from './drafts';
 import { issueDocument } from './issuing';
 import { readJobBilling } from './job-invoices';
@@ -162,4 +163,27 @@ test('a quote begun for a lead who has since been converted goes to the customer
   const converted = await book.write(convertLead, leadId);
   const quoteId = await book.acceptedQuote(null, [line(5000)], { leadId });
   expect((await book.document(quoteId)).customerId).toBe(converted);
+});
+
+test('the job for a lead’s quote is named after what they asked for', async () => {
+  const lead = { name: 'Lee Sample', phone: '555 0101', notes: 'New kitchen\nHas a dog' };
+  const leadId = await book.write(saveLead, lead);
+  const quoteId = await book.acceptedQuote(null, [line(5000)], { leadId });
+  const job = await book.read(readJob, await book.write(createJobForQuote, quoteId));
+  expect(job.title).toBe('New kitchen');
+});
+
+test('crediting a quote’s invoice in full does not free the quote', async () => {
+  const quoteId = await book.acceptedQuote(customerId, [line(5000)]);
+  const invoiceId = await book.write(convertQuote, quoteId);
+  await book.write(issueCreditNote, { invoiceId, lineCents: [5000] });
+  await expect(book.write(convertQuote, quoteId)).rejects.toThrow('already billed');
+});
+
+test('a draft whose quote was withdrawn says which quote, and takes no number', async () => {
+  const quoteId = await book.acceptedQuote(customerId, [line(5000)]);
+  const draftId = await book.write(draftQuoteInvoice, quoteId);
+  await book.write(voidDocument, quoteId);
+  await expect(book.write(issueDocument, draftId)).rejects.toThrow('Q-0001 is void');
+  expect((await book.document(await book.invoice(customerId, [line(1)]))).number).toBe('INV-0001');
 });

@@ -1,5 +1,7 @@
 import { refuse } from '../base/refusal';
 import { signedAt, type SignatureInput } from '../base/signature';
+import { firstLine } from '../base/text';
+import { readLead } from '../contacts/leads';
 import { toJson } from '../db/columns';
 import type { Writer } from '../db/store';
 import { saveJob } from '../jobs/jobs';
@@ -7,9 +9,10 @@ import { advanceJob } from '../jobs/status';
 import { logDocument, readDocument, readDocumentHead, updateDocument } from './documents';
 import { saveDraft, toDraft, type DraftInput } from './drafts';
 import { issueDocument } from './issuing';
+import { adoptJobInvoice } from './late-acceptance';
 import { convertLead } from './lead-conversion';
-import { adoptJobInvoice, checkUnbilled, refreshJobBilled } from './sources';
-import { checkQuoteUninvoiced, readQuoteDrafts } from './voiding';
+import { checkUnbilled, readQuoteDrafts, refreshJobBilled } from './sources';
+import { checkQuoteUninvoiced } from './voiding';
 
 const MAX_JOB_TITLE = 80;
 
@@ -100,8 +103,9 @@ export async function createJobForQuote(w: Writer, quoteId: string) {
   const quote = await readDocument(w, quoteId);
   if (quote.jobId) return quote.jobId;
   if (quote.status !== 'Accepted' || !quote.customerId) refuse('Accept the quote first.');
+  const need = quote.leadId && (await readLead(w, quote.leadId)).notes;
   const jobId = await saveJob(w, {
-    title: quote.lines[0]?.description.split('\n')[0]?.slice(0, MAX_JOB_TITLE),
+    title: firstLine(need ?? quote.lines[0]?.description).slice(0, MAX_JOB_TITLE),
     siteAddress: quote.siteAddress ?? quote.letterhead?.to.address,
     status: 'Scheduled',
     customerId: quote.customerId,

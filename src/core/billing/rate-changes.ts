@@ -54,6 +54,7 @@ async function replaceRate(w: Writer, from: string, to: string | null): Promise<
     .execute();
   for (const { id } of drafts) {
     const draft = toDraft(await readDocument(w, id));
+    if (!draft.lines.some((line) => line.taxRateId === from)) continue;
     const lines = draft.lines.map((line) =>
       line.taxRateId === from ? { ...line, taxRateId: to } : line,
     );

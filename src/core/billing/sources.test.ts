@@ -53,6 +53,14 @@ describe('a job invoiced from its own lines', () => {
     expect(await waiting()).toEqual([102_000]);
   });
 
+  test('does not take a later quote for billed because the invoice was corrected since', async () => {
+    const invoiceId = await issued(draftJobInvoice, jobId);
+    const quoteId = await book.quote(customerId, BOILER, { jobId });
+    await issued(correctDocument, invoiceId);
+    await book.write(acceptQuote, quoteId);
+    expect(await waiting()).toEqual([90_000]);
+  });
+
   test('can have that invoice corrected after extra work is agreed', async () => {
     const invoiceId = await issued(draftJobInvoice, jobId);
     await book.acceptedQuote(customerId, RADIATOR, { jobId });

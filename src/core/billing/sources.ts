@@ -3,7 +3,7 @@ import { refuse } from '../base/refusal';
 import type { Reader, Writer } from '../db/store';
 import { readJobHead } from '../jobs/job-rows';
 import { setJobBilled } from '../jobs/jobs';
-import { readDocument, readDocumentHead, type DocumentHead } from './documents';
+import { readDocumentHead, type DocumentHead } from './documents';
 
 /** Keeps a quote or a job from being billed twice. */
 
@@ -44,6 +44,20 @@ export function readBillingInvoice(r: Reader, { jobId, quoteId }: Source) {
   return quoteId
     ? query.where('quoteId', '=', quoteId).executeTakeFirst()
     : query.where('source.jobId', '=', jobId).where('quoteId', 'is', null).executeTakeFirst();
+}
+
+/** Draft invoices that will bill this quote, alone or among other jobs. */
+export function readQuoteDrafts(r: Reader, quoteId: string) {
+  const amongOthers = r.db
+    .selectFrom('invoiceSources')
+    .select('invoiceId')
+    .where('quoteId', '=', quoteId);
+  return r.db
+    .selectFrom('documents')
+    .select('id')
+    .where((eb) => eb('sourceQuoteId', '=', quoteId).or('id', 'in', amongOthers))
+    .where('status', '=', 'Draft')
+    .execute();
 }
 
 export async function checkUnbilled(r: Reader, source: Source): Promise<void> {
@@ -100,30 +114,6 @@ export async function claimSources(
     .execute();
   for (const { jobId } of sources) await refreshJobBilled(w, jobId);
   return sources;
-}
-
-/**
- * A job is often done and invoiced before anyone marks its quote accepted. If that invoice came
- * after the quote and repeats its total or one of its lines, it is the quote's invoice.
- */
-export async function adoptJobInvoice(w: Writer, jobId: string, quoteId: string): Promise<void> {
-  const billing = await readBillingInvoice(w, { jobId, quoteId: null });
-  if (!billing || billing.id < quoteId) return;
-  const invoice = await readDocument(w, billing.id);
-  const quote = await readDocument(w, quoteId);
-  const quoted = new Set(quote.lines.map((line) => line.description.split('\n')[0]));
-  const isSameWork =
-    invoice.totalCents === quote.totalCents ||
-    invoice.lines.some((line) => quoted.has(line.description.split('\n')[0]));
-  if (!isSameWork) return;
-
-  const correction = w.db.selectFrom('documents').select('id').where('correctsId', '=', invoice.id);
-  await w.db
-    .updateTable('invoiceSources')
-    .set({ quoteId })
-    .where('jobId', '=', jobId)
-    .where((eb) => eb('invoiceId', '=', invoice.id).or('invoiceId', 'in', correction))
-    .execute();
 }
 
 export async function releaseSources(w: Writer, invoiceId: string): Promise<void> {

@@ -6,15 +6,14 @@ import { positiveCents, requiredText, validate } from '../base/validation';
 import type { Reader, Writer } from '../db/store';
 import { singleLine } from '../pricing/lines';
 import { takePortion } from '../pricing/portions';
-import { asPriced, grossOf, rateIdOf, remainderOf } from '../pricing/rate-totals';
+import { asPriced, grossOf, rateIdOf } from '../pricing/rate-totals';
 import { withRateTotals } from '../pricing/totals';
 import { readFormat, readProfile } from '../settings/profile';
 import { readDocument } from './documents';
 import { datesOf } from './drafts';
-import { readLiveStages } from './figures';
+import { lessStages, readLiveStages } from './figures';
 import { issueAtOnce } from './sealing';
-import { checkUnbilled, refreshJobBilled } from './sources';
-import { readQuoteDrafts } from './voiding';
+import { checkUnbilled, readQuoteDrafts, refreshJobBilled } from './sources';
 
 const stageSchema = object({
   quoteId: string().required(),
@@ -33,10 +32,7 @@ export type Staging = Awaited<ReturnType<typeof readStaging>>;
 export async function readStaging(r: Reader, quoteId: string) {
   const quote = await readDocument(r, quoteId);
   const stages = await readLiveStages(r, quoteId);
-  const unbilled = remainderOf(
-    quote.byRate,
-    stages.flatMap((stage) => stage.byRate),
-  );
+  const unbilled = lessStages(quote, stages);
   return { quote, stages, unbilled, unbilledCents: grossOf(unbilled) };
 }
 

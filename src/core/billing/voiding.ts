@@ -11,7 +11,7 @@ import {
 import { saveDraft, toDraft } from './drafts';
 import { readLiveStages } from './figures';
 import { settleInvoice } from './settlement';
-import { readBillingInvoice, refreshJobBilled, releaseSources } from './sources';
+import { readBillingInvoice, readQuoteDrafts, refreshJobBilled, releaseSources } from './sources';
 
 /** Refuses while a stage or final invoice of the quote stands. */
 export async function checkQuoteUninvoiced(r: Reader, quoteId: string): Promise<void> {
@@ -55,18 +55,4 @@ export async function voidDocument(w: Writer, id: string): Promise<void> {
     await w.db.deleteFrom('adjustments').where('creditNoteId', '=', id).execute();
     await settleInvoice(w, document.creditedInvoiceId);
   }
-}
-
-/** Draft invoices that will bill this quote, alone or among other jobs. */
-export function readQuoteDrafts(r: Reader, quoteId: string) {
-  const amongOthers = r.db
-    .selectFrom('invoiceSources')
-    .select('invoiceId')
-    .where('quoteId', '=', quoteId);
-  return r.db
-    .selectFrom('documents')
-    .select('id')
-    .where((eb) => eb('sourceQuoteId', '=', quoteId).or('id', 'in', amongOthers))
-    .where('status', '=', 'Draft')
-    .execute();
 }

@@ -1,5 +1,5 @@
-import { boolean, mixed, object, string, type InferType } from 'yup';
-import { optionalText, requiredDate, validate } from '../base/validation';
+import { boolean, mixed, object, type InferType } from 'yup';
+import { optionalText, optionalTime, requiredDate, validate } from '../base/validation';
 import type { Writer } from '../db/store';
 import { columnsFor, NO_OWNER, type Owner } from '../timeline/owner';
 import { logActivity, unlogFollowUp } from '../timeline/timeline';
@@ -8,9 +8,7 @@ import type { Due } from './times';
 
 const dueSchema = object({
   dueOn: requiredDate(),
-  dueTime: string()
-    .required('Choose a time.')
-    .matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.'),
+  dueTime: optionalTime().required('Choose a time.'),
 });
 
 const followUpSchema = dueSchema.shape({

@@ -6,18 +6,18 @@ import { searched } from '../search/searched';
 import { isOpen } from './job-rows';
 
 export interface JobFilter {
-  /** A status, or the open jobs that are past their date or have none. */
+  /** A status, the scheduled jobs that are past their date, or the open ones with none. */
   show?: JobStatus | 'Late' | 'Undated';
   search?: string;
 }
 
 export type JobSummary = Awaited<ReturnType<typeof listCustomerJobs>>[number];
 
-const BOOKED: JobStatus[] = ['InProgress', 'Scheduled'];
-const OPEN: JobStatus[] = [...BOOKED, 'Quoted', 'Enquiry'];
+const OPEN: JobStatus[] = ['InProgress', 'Scheduled', 'Quoted', 'Enquiry'];
 
+/** A job that has been begun is not late, however many days it takes. */
 export const isLate = (job: Pick<JobSummary, 'status' | 'scheduledOn'>, today: string) =>
-  BOOKED.includes(job.status) && job.scheduledOn !== null && job.scheduledOn < today;
+  job.status === 'Scheduled' && job.scheduledOn !== null && job.scheduledOn < today;
 
 /** What a row in any list of jobs shows. */
 const SUMMARY = [
@@ -36,7 +36,7 @@ const SUMMARY = [
 export const jobSummaries = (r: Reader) => r.db.selectFrom('jobs').select(SUMMARY);
 
 function statusesOf(show: JobFilter['show']): JobStatus[] {
-  if (show === 'Late') return BOOKED;
+  if (show === 'Late') return ['Scheduled'];
   if (show === 'Undated') return OPEN;
   return show ? [show] : [...OPEN, 'Completed', 'Cancelled'];
 }

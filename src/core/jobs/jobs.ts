@@ -4,6 +4,7 @@ import {
   LONG_TEXT,
   optionalDate,
   optionalText,
+  optionalTime,
   requiredText,
   validate,
   wholeNumber,
@@ -30,7 +31,7 @@ export const jobSchema = object({
   siteAddress: optionalText(1000),
   notes: optionalText(LONG_TEXT),
   scheduledOn: optionalDate(),
-  scheduledTime: optionalText().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.'),
+  scheduledTime: optionalTime(),
   lengthMinutes: wholeNumber(1, 24 * 60, 'Choose a length of up to a day.')
     .nullable()
     .default(null),

@@ -1,10 +1,9 @@
-import { formatFor } from '../base/format';
 import { refuse } from '../base/refusal';
 import type { ContactRef } from '../contacts/contact-fields';
 import { readCustomer, type Customer } from '../contacts/customers';
 import { readLead, type Lead } from '../contacts/leads';
 import type { Reader } from '../db/store';
-import { readProfile } from '../settings/profile';
+import { readFormat } from '../settings/profile';
 import { rateLabel, readTaxRates } from '../settings/tax-rates';
 
 const LABELS = {
@@ -54,7 +53,7 @@ export async function previewMerge(r: Reader, keep: ContactRef, duplicate: Conta
   const mustSwap = first.kind === 'lead' && second.kind === 'customer';
   const [kept, other] = mustSwap ? [second, first] : [first, second];
 
-  const format = formatFor(r.locale, (await readProfile(r)).currency);
+  const format = await readFormat(r);
   const rates = await readTaxRates(r);
   function show(side: MergeSide, field: Field): string | null {
     if (field === 'campaignId') return side.campaignName ?? null;
