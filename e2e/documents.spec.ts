@@ -143,7 +143,7 @@ test('a double tap records one payment, and deleting it voids its receipt', asyn
   await app.seesFact('Balance', '$60.00');
 
   await app.tap(/^Cash Mar/, 'Create receipt');
-  await app.sees('REC-0001');
+  await app.sees('Receipt REC-0001');
   await app.tap('Back', 'Delete payment');
   await app.sees('$30.00 will be owed again, and receipt REC-0001 will be void.');
   await app.tap('Delete payment');

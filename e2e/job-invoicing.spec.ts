@@ -16,6 +16,18 @@ test('taps: today’s job is completed, invoiced and at the share sheet in 5', a
   expect((await readPdf(bytes)).text).toMatch(/Dana Sample[^]*\$110\.00/);
 });
 
+test('choosing a job on a blank invoice brings its lines, with the tax they include', async ({
+  app,
+}) => {
+  await app.seed((book) => addJob(book, { pricesIncludeTax: true, lines: [line(5500, book.tax)] }));
+  await app.open();
+  await app.tap('New', 'Invoice', /^Customer:/, /^Dana Sample/, 'Job: No job', 'Mow the lawn');
+  await app.seesFact('Total', '$55.00');
+  await app.tap('Issue invoice');
+  await app.sees('Unpaid', 'Labour', 'Mow the lawn');
+  await app.seesFact('Includes Sales tax 10%', '$5.00');
+});
+
 async function visits(
   book: Book,
   name: string,
@@ -49,8 +61,8 @@ test('finished work is billed by customer, for everyone at once, or not at all',
   await app.tap('Draft all invoices');
   await app.sees('2 drafts · $120.00', /^1 job is on no invoice yet/);
   await app.tap('Issue 2 invoices', 'Issue');
-  await app.sees('2 invoices issued. Open one to share it.');
-  await expect(app.control(/INV-/)).toHaveText([
+  await app.sees('2 invoices left', 'Share INV-0002');
+  await expect(app.control(/Sample INV-/)).toHaveText([
     /^Ben SampleINV-0002.*\$80\.00/,
     /^Cy SampleINV-0003.*\$40\.00/,
   ]);

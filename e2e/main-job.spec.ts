@@ -32,7 +32,7 @@ test('the main job, from first launch to a receipt, survives a restart', async (
   expect((await app.shared('Share')).name).toBe('INV-0001.pdf');
 
   await app.tap('Record payment', 'Cash', 'Save', 'Create receipt');
-  await app.sees('REC-0001');
+  await app.sees('Receipt REC-0001');
   const receipt = await readPdf((await app.shared('Share')).bytes);
   expect(receipt.text).toMatch(/Receipt[^]*REC-0001[^]*Cash[^]*INV-0001[^]*\$130\.00/);
 

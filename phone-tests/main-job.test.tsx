@@ -45,7 +45,10 @@ test('the main job, from first launch to a receipt', async () => {
   );
 
   await tap('Record payment', 'Save', 'Create receipt');
-  await sees('REC-0001');
-  expect(screen.getByTestId('page')).toHaveTextContent(/Total received.*\$130\.00/);
+  await sees('Receipt REC-0001');
+  await tap('Preview');
+  expect(await screen.findByTestId('page', {}, { timeout: 60_000 })).toHaveTextContent(
+    /Total received.*\$130\.00/,
+  );
   expect(errors).not.toHaveBeenCalled();
 });

@@ -59,6 +59,7 @@ export const SCREENS = {
   'to-invoice': '/to-invoice',
   'customer-to-invoice': '/to-invoice/customer?id={unbilledCustomer}',
   'drafts-to-issue': '/to-invoice/drafts',
+  'to-share': '/to-share',
 
   money: '/money',
   invoice: '/document/{invoice}',

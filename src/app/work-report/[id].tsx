@@ -1,1 +1,1 @@
-export { ReportScreen as default } from '../../screens/work-reports/ReportScreen';
+export { WorkReportScreen as default } from '../../screens/work-reports/WorkReportScreen';

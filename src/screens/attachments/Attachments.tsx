@@ -25,7 +25,7 @@ import { Stack } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Shortcuts } from '../../ui/Shortcuts';
 import { Text } from '../../ui/Text';
-import { useToast } from '../../ui/Toast';
+import { useOfferUndo } from '../shared/useOfferUndo';
 import { PhotoGrid } from './PhotoGrid';
 import { usePickFiles } from './usePickFiles';
 
@@ -39,7 +39,7 @@ export function Attachments({ owner }: { owner: Owner }) {
   const device = useDevice();
   const format = useFormat();
   const dialog = useDialog();
-  const toast = useToast();
+  const offerUndo = useOfferUndo();
   const { run } = useAction();
   const { items, loadMore } = usePages(listAttachments, owner);
   const { pick, pending } = usePickFiles(owner, (files, store) =>
@@ -49,8 +49,7 @@ export function Attachments({ owner }: { owner: Owner }) {
   const remove = ({ id }: Attachment) =>
     run(async (store) => {
       const deleted = await store.write(deleteAttachment, id);
-      const undo = () => run(() => store.write(restoreAttachment, deleted));
-      toast({ message: 'Attachment deleted', action: { label: 'Undo', onPress: undo } });
+      offerUndo('Attachment deleted', () => store.write(restoreAttachment, deleted));
     });
 
   const offer = (file: Attachment) =>

@@ -1,11 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import { deleteCampaign, readCampaign, winRate } from '../../core/campaigns/campaigns';
 import { listLeads } from '../../core/contacts/lead-list';
 import { useFormat } from '../../hooks/app';
 import { usePages, useRead } from '../../hooks/useRead';
-import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
@@ -13,7 +10,9 @@ import { Fact } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { LeadRow } from '../leads/LeadRow';
 import { RECORD_KINDS } from '../records/record-routes';
+import { AddButton } from '../shared/AddButton';
 import { DeleteButton } from '../shared/DeleteButton';
+import { EditButton } from '../shared/EditButton';
 
 export function CampaignScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -47,21 +46,10 @@ export function CampaignScreen() {
             message="Its leads are kept, with no campaign."
             onDelete={(store) => store.write(deleteCampaign, id)}
           />
-          <IconButton
-            label="Edit"
-            icon={Pencil}
-            onPress={() => router.push(`/campaign/edit?id=${id}`)}
-          />
+          <EditButton path={`/campaign/edit?id=${id}`} />
         </>
       }
-      footer={
-        <Button
-          kind="main"
-          icon={Plus}
-          label="Add lead"
-          onPress={() => router.push(`/lead/edit?campaignId=${id}`)}
-        />
-      }
+      footer={<AddButton what="lead" path={`/lead/edit?campaignId=${id}`} />}
     >
       <List
         pages={leads}

@@ -1,16 +1,15 @@
 import { useRouter } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import Plus from 'lucide-react-native/icons/plus';
 import { counted } from '../../core/base/format';
 import { listCampaignResults, winRate } from '../../core/campaigns/campaigns';
 import { useFormat } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { AddButton } from '../shared/AddButton';
 
 export function CampaignsScreen() {
   const router = useRouter();
@@ -19,14 +18,7 @@ export function CampaignsScreen() {
     <Screen
       title="Campaigns"
       scroll={false}
-      footer={
-        <Button
-          kind="main"
-          icon={Plus}
-          label="Add campaign"
-          onPress={() => router.push('/campaign/edit')}
-        />
-      }
+      footer={<AddButton what="campaign" path="/campaign/edit" />}
     >
       <List
         pages={{ items: useRead(listCampaignResults) }}

@@ -10,8 +10,8 @@ import { useRead } from '../../hooks/useRead';
 import { Button, IconButton } from '../../ui/Button';
 import { Inline } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { useOpenLink } from '../shared/ContactShortcuts';
 import { FormText } from '../shared/form/fields';
+import { useOpenLink } from '../shared/useOpenLink';
 
 export function ChaseScreen() {
   const chase = useRead(readChase, useLocalSearchParams<{ id: string }>().id);

@@ -1,15 +1,11 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import FilePen from 'lucide-react-native/icons/file-pen';
-import FileText from 'lucide-react-native/icons/file-text';
 import Merge from 'lucide-react-native/icons/merge';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { readCustomer } from '../../core/contacts/customers';
 import { readTagsOf } from '../../core/tags/tag-links';
 import { useRead } from '../../hooks/useRead';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Segments } from '../../ui/Choice';
 import { useDialog } from '../../ui/Dialog';
@@ -17,16 +13,18 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { Attachments } from '../attachments/Attachments';
 import { ContactDocuments } from '../documents/ContactDocuments';
-import { useStartDocument } from '../documents/useStartDocument';
 import { FollowUps } from '../follow-ups/FollowUps';
 import { CustomerJobs } from '../jobs/CustomerJobs';
-import { CustomerAccount, useAccountOptions } from '../payments/CustomerAccount';
+import { CustomerAccount } from '../payments/CustomerAccount';
 import { CustomerPayments } from '../payments/CustomerPayments';
+import { useAccountOptions } from '../payments/useAccountOptions';
 import { mergePath } from '../records/record-routes';
 import { useRecordActions } from '../records/useRecordActions';
 import { ContactShortcuts } from '../shared/ContactShortcuts';
+import { EditButton } from '../shared/EditButton';
 import { MenuButton } from '../shared/MenuButton';
 import { Timeline } from '../shared/Timeline';
+import { useNewWorkOptions } from '../shared/useNewWorkOptions';
 import { TagBadges } from '../tags/TagBadges';
 import { Tags } from '../tags/Tags';
 
@@ -45,7 +43,7 @@ export function CustomerScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const router = useRouter();
   const dialog = useDialog();
-  const startDocument = useStartDocument();
+  const newWork = useNewWorkOptions({ customerId: id });
   const accountOptions = useAccountOptions(id);
   const owner = { customerId: id };
   const { options, banner } = useRecordActions(owner);
@@ -56,28 +54,11 @@ export function CustomerScreen() {
 
   const { name, company, phone, email, billingAddress, notes } = customer;
   const details = [phone, email, billingAddress].filter(Boolean).join('\n');
-  const startNew = () =>
-    dialog.menu(`New for ${name}`, [
-      { label: 'Job', icon: Wrench, onPress: () => router.push(`/job/edit?customerId=${id}`) },
-      {
-        label: 'Quote',
-        icon: FilePen,
-        onPress: () => startDocument({ type: 'quote', customerId: id }),
-      },
-      {
-        label: 'Invoice',
-        icon: FileText,
-        onPress: () => startDocument({ type: 'invoice', customerId: id }),
-      },
-    ]);
+  const startNew = () => dialog.menu(`New for ${name}`, newWork);
   const merge = () => router.push(mergePath({ kind: 'customer', id }));
   const actions = (
     <>
-      <IconButton
-        label="Edit"
-        icon={Pencil}
-        onPress={() => router.push(`/customer/edit?id=${id}`)}
-      />
+      <EditButton path={`/customer/edit?id=${id}`} />
       <MenuButton
         title={name}
         options={[

@@ -1,11 +1,9 @@
 import { useRouter } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { listCustomers, type CustomerFilter } from '../../core/contacts/customers';
 import { useFormat } from '../../hooks/app';
 import { usePages } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/ChipRow';
 import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
@@ -15,6 +13,7 @@ import { SearchField } from '../../ui/SearchField';
 import { ArchivedFilter, TagFilter } from '../records/filters';
 import { RecordToolsButton } from '../records/record-tools';
 import { useFilter } from '../records/useFilter';
+import { AddButton } from '../shared/AddButton';
 
 export function CustomersScreen() {
   const router = useRouter();
@@ -28,14 +27,7 @@ export function CustomersScreen() {
       title="Customers"
       scroll={false}
       actions={<RecordToolsButton />}
-      footer={
-        <Button
-          kind="main"
-          icon={Plus}
-          label="Add customer"
-          onPress={() => router.push('/customer/edit')}
-        />
-      }
+      footer={<AddButton what="customer" path="/customer/edit" />}
     >
       <Toolbar>
         <SearchField label="Search customers" {...search} />

@@ -16,10 +16,9 @@ import type { Form } from '../../hooks/useFormValues';
 import { useRead } from '../../hooks/useRead';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
-import { Stack } from '../../ui/layout';
-import { Checkbox } from '../../ui/Toggle';
-import { FormNumber, FormText } from '../shared/form/fields';
+import { FormText } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
+import { CreditLine } from './CreditLine';
 import { Totals } from './Totals';
 
 export function CreditScreen() {
@@ -67,23 +66,15 @@ function CreditForm({ creditable }: { creditable: Creditable }) {
           {lines.map(
             ({ line, leftCents }, position) =>
               leftCents > 0 && (
-                <Stack key={position} gap="sm">
-                  <Checkbox
-                    label={line.description}
-                    hint={`Up to ${format.money(leftCents)}`}
-                    value={ticked[position] ?? false}
-                    onChange={(on) => tick(position, on)}
-                  />
-                  {ticked[position] && (
-                    <FormNumber
-                      form={form}
-                      name={`lineCents.${position}`}
-                      label="Amount to credit"
-                      unit="money"
-                      empty={0}
-                    />
-                  )}
-                </Stack>
+                <CreditLine
+                  key={position}
+                  form={form}
+                  position={position}
+                  line={line}
+                  leftCents={leftCents}
+                  value={ticked[position] ?? false}
+                  onChange={(on) => tick(position, on)}
+                />
               ),
           )}
         </Card>

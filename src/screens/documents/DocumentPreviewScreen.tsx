@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { readDocumentHead } from '../../core/billing/documents';
 import { issueDocument } from '../../core/billing/issuing';
+import { documentName } from '../../core/billing/wording';
 import type { Store } from '../../core/db/store';
 import { readDocumentPage } from '../../core/printing/document-page';
+import { shareDocument } from '../../core/printing/share-pdf';
 import { useDevice } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
 import { useDialog } from '../../ui/Dialog';
@@ -10,10 +12,10 @@ import { PreviewScreen } from '../shared/PreviewScreen';
 
 export function DocumentPreviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { files } = useDevice();
+  const device = useDevice();
   const dialog = useDialog();
 
-  async function offerToIssue(store: Store) {
+  async function share(store: Store) {
     if ((await store.read(readDocumentHead, id)).status === 'Draft') {
       const answer = await dialog.choose({
         title: 'This is still a draft',
@@ -26,11 +28,15 @@ export function DocumentPreviewScreen() {
           { label: 'Share as a draft', detail: 'Marked DRAFT, with no number', issue: false },
         ],
       });
-      if (!answer) return null;
+      if (!answer) return;
       if (answer.issue) await store.write(issueDocument, id);
     }
-    return store.read(readDocumentPage, files, id);
+    await shareDocument(store, device, id);
   }
 
-  return <PreviewScreen page={useRead(readDocumentPage, files, id)} beforeShare={offerToIssue} />;
+  const document = useRead(readDocumentHead, id);
+  const page = useRead(readDocumentPage, device.files, id);
+  return (
+    <PreviewScreen subtitle={document && documentName(document)} page={page} onShare={share} />
+  );
 }

@@ -3,18 +3,20 @@ import User from 'lucide-react-native/icons/user';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { readDocumentView, type DocumentView } from '../../core/billing/document-view';
 import { rowsBelowTotal } from '../../core/billing/figures';
-import { documentName, METHOD_LABELS } from '../../core/billing/wording';
-import { useBusiness, useFormat } from '../../hooks/app';
+import { documentName } from '../../core/billing/wording';
+import { useBusiness } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
-import { Button } from '../../ui/Button';
-import { Card, Rows, Section } from '../../ui/Card';
+import { Banner } from '../../ui/Banner';
+import { Rows, Section } from '../../ui/Card';
 import { Inline, Stack } from '../../ui/layout';
 import { Fact, Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Shortcuts } from '../../ui/Shortcuts';
 import { Text } from '../../ui/Text';
-import { LineRow } from '../shared/lines/LineEditor';
+import { LineRow } from '../shared/lines/LineRow';
 import { MenuButton } from '../shared/MenuButton';
+import { NextSteps } from '../shared/NextSteps';
+import { DocumentDetails } from './DocumentDetails';
 import { DocumentBadge, DocumentRow, keyDate } from './DocumentRow';
 import { InvoiceEntries } from './InvoiceEntries';
 import { Totals } from './Totals';
@@ -31,30 +33,16 @@ export function DocumentScreen() {
 function IssuedDocument({ document }: { document: DocumentView }) {
   const router = useRouter();
   const { format, today } = useBusiness();
-  const { footer, shortcuts, menu, pending } = useDocumentActions(document);
+  const { footer, jobPrompt, shortcuts, menu, pending } = useDocumentActions(document);
   const { customerId, leadId, addressee, balanceCents, totalCents } = document;
   const settled = rowsBelowTotal(document);
   const name = documentName(document);
-
-  const buttons = footer.map(({ label, onPress }, index) => {
-    const isMain = index === footer.length - 1;
-    return (
-      <Button
-        key={label}
-        fill
-        kind={isMain ? 'main' : 'plain'}
-        label={label}
-        onPress={onPress}
-        disabled={pending}
-      />
-    );
-  });
 
   return (
     <Screen
       title={name}
       actions={<MenuButton title={name} options={menu} />}
-      footer={footer.length > 0 && <Inline>{buttons}</Inline>}
+      footer={footer.length > 0 && <NextSteps steps={footer} pending={pending} />}
     >
       <Stack gap="xs">
         <Text variant="figure">{format.money(Math.abs(balanceCents) || totalCents)}</Text>
@@ -68,6 +56,13 @@ function IssuedDocument({ document }: { document: DocumentView }) {
           </Text>
         </Inline>
       </Stack>
+      {jobPrompt && (
+        <Banner
+          tone="success"
+          message="They said yes. Create a job to put the work in your schedule."
+          action={jobPrompt}
+        />
+      )}
       <Shortcuts items={shortcuts} />
       <Rows>
         <Row
@@ -122,42 +117,7 @@ function IssuedDocument({ document }: { document: DocumentView }) {
           </Rows>
         </Section>
       )}
-      <Details document={document} />
+      <DocumentDetails document={document} />
     </Screen>
-  );
-}
-
-function Details({ document }: { document: DocumentView }) {
-  const format = useFormat();
-  const {
-    dueDate,
-    supplyDate,
-    chasedOn,
-    voidedOn,
-    receiptDetails: paid,
-    signature,
-    notes,
-  } = document;
-  return (
-    <Section title="Details">
-      <Card>
-        <Fact label="Date" value={format.date(document.issueDate)} />
-        <Fact
-          label={document.type === 'quote' ? 'Valid until' : 'Due'}
-          value={dueDate && format.date(dueDate)}
-        />
-        <Fact label="Date of supply" value={supplyDate && format.date(supplyDate)} />
-        <Fact label="Site" value={document.siteAddress} />
-        <Fact label="Reference" value={document.orderReference ?? paid?.reference} />
-        <Fact label="Method" value={paid && METHOD_LABELS[paid.method]} />
-        <Fact
-          label="Signed by"
-          value={signature && `${signature.signer}, ${format.moment(signature.signedAt)}`}
-        />
-        <Fact label="Last chased" value={chasedOn && format.date(chasedOn)} />
-        <Fact label="Voided" value={voidedOn && format.date(voidedOn)} />
-        {notes ? <Text>{notes}</Text> : null}
-      </Card>
-    </Section>
   );
 }

@@ -1,22 +1,16 @@
-import User from 'lucide-react-native/icons/user';
 import { useWatch } from 'react-hook-form';
 import { attempt } from '../../core/base/refusal';
 import { datesOf, termsOf, type Draft } from '../../core/billing/drafts';
-import { readLinkableJobs, type DraftToEdit } from '../../core/billing/editing';
+import type { DraftToEdit } from '../../core/billing/editing';
 import { computeFigures } from '../../core/billing/figures';
 import { useBusiness } from '../../hooks/app';
 import type { Form } from '../../hooks/useFormValues';
-import { useRead } from '../../hooks/useRead';
-import { Rows } from '../../ui/Card';
 import { Choice } from '../../ui/Choice';
-import { useDialog } from '../../ui/Dialog';
-import { PickerField } from '../../ui/Field';
 import { Inline, Stack } from '../../ui/layout';
-import { Row } from '../../ui/Row';
-import { CustomerField } from '../shared/CustomerField';
-import { FormDate, FormNumber, FormText, useField } from '../shared/form/fields';
+import { FormDate, FormNumber, FormText } from '../shared/form/fields';
 import { More } from '../shared/form/FormScreen';
 import { LineEditor } from '../shared/lines/LineEditor';
+import { Addressing } from './Addressing';
 import { Totals } from './Totals';
 
 interface DraftProps {
@@ -26,22 +20,16 @@ interface DraftProps {
 
 export function DraftFields({ form, editing }: DraftProps) {
   const { profile, format, today } = useBusiness();
-  const { type, pricesIncludeTax, discount } = editing.draft;
-  const [customerId, issueDate] = useWatch({
+  const { type, discount } = editing.draft;
+  const [customerId, issueDate, pricesIncludeTax] = useWatch({
     control: form.control,
-    name: ['customerId', 'issueDate'],
+    name: ['customerId', 'issueDate', 'pricesIncludeTax'],
   });
   const usual = datesOf({ type, issueDate, dueDate: null }, profile, today);
 
   return (
     <>
-      {editing.tiedTo === null ? (
-        <Addressing form={form} />
-      ) : (
-        <Rows>
-          <Row icon={User} title={editing.tiedTo} />
-        </Rows>
-      )}
+      <Addressing form={form} editing={editing} />
       <LineEditor form={form} customerId={customerId} pricesIncludeTax={pricesIncludeTax} />
       <LiveTotals form={form} editing={editing} />
       <More label="Add a discount" open={discount.value > 0}>
@@ -84,52 +72,6 @@ export function DraftFields({ form, editing }: DraftProps) {
   );
 }
 
-/** The customer and, when they have jobs waiting, the job that this is for. */
-function Addressing({ form }: Pick<DraftProps, 'form'>) {
-  const dialog = useDialog();
-  const { format } = useBusiness();
-  const [customer] = useField(form, 'customerId');
-  const [job] = useField(form, 'jobId');
-  const jobs = useRead(readLinkableJobs, customer.value, job.value) ?? [];
-
-  async function chooseJob() {
-    const options = jobs.map(({ id, title, scheduledOn, siteAddress }) => ({
-      id,
-      siteAddress,
-      label: title,
-      detail: scheduledOn ? format.date(scheduledOn) : undefined,
-    }));
-    const chosen = await dialog.choose({
-      title: 'Job',
-      options: [...options, { id: null, siteAddress: null, label: 'No job' }],
-    });
-    if (!chosen) return;
-    job.onChange(chosen.id);
-    if (!form.getValues('siteAddress')) form.setValue('siteAddress', chosen.siteAddress);
-  }
-
-  return (
-    <>
-      <CustomerField
-        {...customer}
-        onChange={(id) => {
-          if (id !== customer.value) job.onChange(null);
-          customer.onChange(id);
-        }}
-      />
-      {jobs.length > 0 && (
-        <PickerField
-          label="Job"
-          placeholder="No job"
-          value={jobs.find(({ id }) => id === job.value)?.title}
-          error={job.error}
-          onPress={() => void chooseJob()}
-        />
-      )}
-    </>
-  );
-}
-
 function DiscountField({ form }: Pick<DraftProps, 'form'>) {
   const { format } = useBusiness();
   const kind = useWatch({ control: form.control, name: 'discount.kind' });
@@ -166,8 +108,11 @@ function DiscountField({ form }: Pick<DraftProps, 'form'>) {
 
 function LiveTotals({ form, editing }: DraftProps) {
   const { rates } = useBusiness();
-  const [lines, discount] = useWatch({ control: form.control, name: ['lines', 'discount'] });
-  const priced = { lines, discount, pricesIncludeTax: editing.draft.pricesIncludeTax };
+  const [lines, discount, pricesIncludeTax] = useWatch({
+    control: form.control,
+    name: ['lines', 'discount', 'pricesIncludeTax'],
+  });
+  const priced = { lines, discount, pricesIncludeTax };
   return (
     <Totals
       figures={attempt(() => ({ ...priced, ...computeFigures(priced, rates, editing.deductions) }))}

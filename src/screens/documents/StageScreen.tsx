@@ -55,7 +55,7 @@ function StageForm({ staging }: { staging: Staging }) {
         <Fact label="Quoted" value={format.money(quote.totalCents)} />
         <Fact label="Left to bill" value={format.money(unbilledCents)} />
       </Card>
-      <FormText form={form} name="description" label="Name" />
+      <FormText form={form} name="description" label="Description" />
       <Choice
         label="Bill"
         options={KINDS}

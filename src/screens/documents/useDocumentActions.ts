@@ -20,7 +20,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import { correctDocument, duplicateDocument } from '../../core/billing/copies';
 import type { DocumentView } from '../../core/billing/document-view';
-import { stepsFor, type DocumentStep } from '../../core/billing/next-steps';
+import { refundDueOn, stepsFor, type DocumentStep } from '../../core/billing/next-steps';
 import {
   acceptQuote,
   convertQuote,
@@ -31,8 +31,7 @@ import {
 } from '../../core/billing/quotes';
 import { checkVoidable, voidDocument } from '../../core/billing/voiding';
 import type { Command, Store } from '../../core/db/store';
-import { readDocumentPage } from '../../core/printing/document-page';
-import { sharePdf } from '../../core/printing/share-pdf';
+import { shareDocument } from '../../core/printing/share-pdf';
 import { useBusiness, useDevice } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { useDialog, type DialogOption } from '../../ui/Dialog';
@@ -42,15 +41,7 @@ import { useAcceptingCustomer } from './useAcceptingCustomer';
 
 /** The first of these that applies is the main action. */
 const MAIN: DocumentStep[] = ['accept', 'convert', 'refund', 'pay', 'receipt'];
-const SHORTCUTS: DocumentStep[] = [
-  'preview',
-  'sign',
-  'createJob',
-  'stage',
-  'chase',
-  'showCode',
-  'openPayment',
-];
+const SHORTCUTS: DocumentStep[] = ['preview', 'sign', 'stage', 'chase', 'showCode', 'openPayment'];
 
 /** Everything that can be done to an issued document, sorted by where its screen offers it. */
 export function useDocumentActions(document: DocumentView) {
@@ -69,8 +60,7 @@ export function useDocumentActions(document: DocumentView) {
   /** Runs a command that makes a record, then opens that record. */
   const make = (command: Command<[string], string>, path: string) => () =>
     run(async (store) => router.push(path + (await store.write(command, id))));
-  const share = () =>
-    run(async (store) => sharePdf(device, await store.read(readDocumentPage, device.files, id)));
+  const share = () => run((store) => shareDocument(store, device, id));
   const confirmVoid = () =>
     run(async (store) => {
       await store.read(checkVoidable, document);
@@ -147,7 +137,7 @@ export function useDocumentActions(document: DocumentView) {
     refund: {
       label: 'Record refund',
       icon: Undo,
-      onPress: visit(`/document/adjust?id=${id}&kind=refund`),
+      onPress: visit(`/document/adjust?id=${refundDueOn(document)}&kind=refund`),
     },
     writeOff: {
       label: 'Write off',
@@ -169,13 +159,21 @@ export function useDocumentActions(document: DocumentView) {
     void: { label: 'Void', icon: Ban, destructive: true, onPress: confirmVoid },
   };
 
-  const steps = stepsFor(document, today);
-  const applies = (step: DocumentStep) =>
-    steps[step] && (step !== 'showCode' || profile.paymentLink !== null);
+  const steps = stepsFor(document, profile, today);
+  const applies = (step: DocumentStep) => steps[step];
   const offer = (wanted: DocumentStep[]) => wanted.filter(applies).map((step) => actions[step]);
   const footer: DocumentStep[] = ['share', ...MAIN.filter(applies).slice(0, 1)];
+  // Until an accepted quote is invoiced, booking its work matters too much for a menu.
+  const prompts: DocumentStep[] = steps.convert ? ['createJob'] : [];
   const rest = (Object.keys(actions) as DocumentStep[]).filter(
-    (step) => ![...footer, ...SHORTCUTS].includes(step),
+    (step) => ![...footer, ...prompts, ...SHORTCUTS].includes(step),
   );
-  return { footer: offer(footer), shortcuts: offer(SHORTCUTS), menu: offer(rest), pending };
+  const [jobPrompt] = offer(prompts);
+  return {
+    footer: offer(footer),
+    jobPrompt,
+    shortcuts: offer(SHORTCUTS),
+    menu: offer(rest),
+    pending,
+  };
 }

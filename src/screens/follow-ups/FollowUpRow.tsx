@@ -12,9 +12,9 @@ import { IconButton } from '../../ui/Button';
 import { useDialog } from '../../ui/Dialog';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
-import { useToast } from '../../ui/Toast';
 import { Touchable } from '../../ui/Touchable';
 import { recordPath } from '../records/record-routes';
+import { useOfferUndo } from '../shared/useOfferUndo';
 import { useDueWording } from './useDueWording';
 
 interface FollowUpRowProps {
@@ -26,7 +26,7 @@ interface FollowUpRowProps {
 export function FollowUpRow({ followUp, byRecord }: FollowUpRowProps) {
   const router = useRouter();
   const dialog = useDialog();
-  const toast = useToast();
+  const offerUndo = useOfferUndo();
   const { now } = useDevice();
   const { run } = useAction();
   const wordDue = useDueWording();
@@ -38,8 +38,7 @@ export function FollowUpRow({ followUp, byRecord }: FollowUpRowProps) {
   const finish = () =>
     run(async (store) => {
       await store.write(setFollowUpDone, id, true);
-      const undo = () => run(() => store.write(setFollowUpDone, id, false));
-      toast({ message: 'Follow-up done', action: { label: 'Undo', onPress: undo } });
+      offerUndo('Follow-up done', () => store.write(setFollowUpDone, id, false));
     });
 
   const snooze = () =>

@@ -1,12 +1,11 @@
 import { useRouter } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import Plus from 'lucide-react-native/icons/plus';
 import { listFollowUps } from '../../core/follow-ups/follow-up-list';
 import { usePages } from '../../hooks/useRead';
-import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
+import { AddButton } from '../shared/AddButton';
 import { FollowUpRow } from './FollowUpRow';
 
 export function FollowUpsScreen() {
@@ -15,14 +14,7 @@ export function FollowUpsScreen() {
     <Screen
       title="Follow-ups"
       scroll={false}
-      footer={
-        <Button
-          kind="main"
-          icon={Plus}
-          label="Add follow-up"
-          onPress={() => router.push('/follow-up/edit')}
-        />
-      }
+      footer={<AddButton what="follow-up" path="/follow-up/edit" />}
     >
       <List
         pages={usePages(listFollowUps, 'all')}

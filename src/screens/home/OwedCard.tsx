@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Share from 'lucide-react-native/icons/share';
 import { counted } from '../../core/base/format';
 import { readOwed } from '../../core/billing/document-list';
+import { countToShare } from '../../core/billing/share-queue';
 import { useFormat } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
 import { Rows } from '../../ui/Card';
@@ -15,6 +17,7 @@ import { Touchable } from '../../ui/Touchable';
 
 export function OwedCard() {
   const owed = useRead(readOwed);
+  const toShare = useRead(countToShare) ?? 0;
   const format = useFormat();
   const router = useRouter();
   if (!owed) return null;
@@ -44,6 +47,14 @@ export function OwedCard() {
           title={`Chase ${owed.overdueCount} overdue`}
           value={format.money(owed.overdueCents)}
           onPress={() => router.push('/chasing')}
+        />
+      )}
+      {toShare > 0 && (
+        <Row
+          icon={Share}
+          ink="accent"
+          title={`Share ${counted(toShare, 'invoice')}`}
+          onPress={() => router.push('/to-share')}
         />
       )}
     </Rows>

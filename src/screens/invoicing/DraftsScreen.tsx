@@ -1,6 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
 import { counted } from '../../core/base/format';
 import { sumBy } from '../../core/base/money';
 import { isReadyToIssue, issueAllInvoices, readRunInvoices } from '../../core/billing/invoice-runs';
@@ -16,21 +15,19 @@ import { Screen, Toolbar } from '../../ui/Screen';
 import { DocumentRow } from '../documents/DocumentRow';
 import { useInvoiceRun } from './useInvoiceRun';
 
-/** The drafts for finished jobs, to check and issue together. Once issued they stay, to be shared. */
+/** The drafts for finished jobs, to check and issue together. */
 export function DraftsScreen() {
   const { customerId, through } = useLocalSearchParams<{ customerId?: string; through?: string }>();
+  const router = useRouter();
   const format = useFormat();
   const dialog = useDialog();
   const { run } = useAction();
   const { track, progress } = useInvoiceRun('Issuing');
-  const [issuedIds, setIssuedIds] = useState<string[]>([]);
-  const batch = useRead(
-    readRunInvoices,
-    { customerIds: customerId ? [customerId] : undefined, through },
-    issuedIds,
-  );
+  const batch = useRead(readRunInvoices, {
+    customerIds: customerId ? [customerId] : undefined,
+    through,
+  });
   const ready = batch?.invoices.filter(isReadyToIssue) ?? [];
-  const issued = batch?.invoices.filter(({ status }) => status !== 'Draft').length;
   const label = `Issue ${counted(ready.length, 'invoice')}`;
   const total = format.money(sumBy(ready, (draft) => draft.totalCents));
 
@@ -38,8 +35,8 @@ export function DraftsScreen() {
     run(async () => {
       const message = `They come to ${total}. Each takes its number, and its lines can no longer change.`;
       if (!(await dialog.confirm({ title: `${label}?`, message, action: 'Issue' }))) return;
-      setIssuedIds([...issuedIds, ...ready.map(({ id }) => id)]);
       await track((store, onProgress) => issueAllInvoices(store, ready, onProgress));
+      router.replace('/to-share');
     });
 
   return (
@@ -52,12 +49,6 @@ export function DraftsScreen() {
       }
     >
       <Toolbar>
-        {issued ? (
-          <Banner
-            tone="success"
-            message={`${counted(issued, 'invoice')} issued. Open one to share it.`}
-          />
-        ) : null}
         {batch?.undrafted ? (
           <Banner
             tone="warning"

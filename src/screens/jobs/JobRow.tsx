@@ -1,18 +1,14 @@
 import { useRouter } from 'expo-router';
-import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isLate, type JobSummary } from '../../core/jobs/job-list';
-import type { Visit } from '../../core/jobs/schedule';
-import { describeMinutes } from '../../core/jobs/time';
-import { useBusiness, useFormat } from '../../hooks/app';
+import { useBusiness } from '../../hooks/app';
 import { Badge } from '../../ui/Badge';
-import { Icon } from '../../ui/Icon';
-import { Inline, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Stack } from '../../ui/layout';
+import { Compact, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { JobBadge } from './JobBadge';
+import { JobWords } from './JobWords';
 
 interface JobRowProps {
   job: JobSummary;
@@ -42,82 +38,23 @@ export function JobRow({ job, grouped }: JobRowProps) {
     </Text>
   );
   const day = date && (date === today ? 'Today' : format.weekday(date));
-  return (
-    <Entry
-      job={job}
-      when={<View style={styles.date}>{when}</View>}
-      detail={
-        year && !today.startsWith(year)
-          ? year
-          : day && `${day} ${time ? format.time(time) : ''}`.trim()
-      }
-      badges={
-        late ? <Badge label="Late" tone="danger" /> : !grouped && <JobBadge status={job.status} />
-      }
-      onPress={() => router.push(`/job/${job.id}`)}
-    />
+  const detail =
+    year && !today.startsWith(year)
+      ? year
+      : day && `${day} ${time ? format.time(time) : ''}`.trim();
+  const badge = late ? (
+    <Badge label="Late" tone="danger" />
+  ) : (
+    !grouped && <JobBadge status={job.status} />
   );
-}
-
-/** A job in one day's list, led by its time. */
-export function VisitRow({ visit, onPress }: { visit: Visit; onPress: () => void }) {
-  const format = useFormat();
-  const { scheduledTime: time, lengthMinutes, status, clashes } = visit;
-  const when = (
-    <View style={styles.time}>
-      <Text variant="label" ink={time ? 'ink' : 'muted'}>
-        {time ? format.time(time) : 'Any time'}
-      </Text>
-      {lengthMinutes ? (
-        <Text variant="small" ink="muted">
-          {describeMinutes(lengthMinutes)}
-        </Text>
-      ) : null}
-    </View>
-  );
-  const badge =
-    status === 'Scheduled' ? (
-      clashes && <Badge label="Clash" tone="danger" />
-    ) : (
-      <JobBadge status={status} />
-    );
   return (
-    <Entry
-      job={visit}
-      when={when}
-      detail={visit.siteAddress?.split('\n')[0]}
-      badges={badge}
-      onPress={onPress}
-    />
-  );
-}
-
-interface EntryProps {
-  job: JobSummary;
-  when: ReactNode;
-  detail: string | null | undefined;
-  badges: ReactNode;
-  onPress: () => void;
-}
-
-function Entry({ job, when, detail, badges, onPress }: EntryProps) {
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <Stack gap="none" fill>
-        <View style={styles.title}>
-          <Text variant="strong" lines={3}>
-            {job.title}
-          </Text>
-          {badges}
-        </View>
-        <Inline spread>
-          <Text variant="caption" lines={2}>
-            {[job.customerName, detail].filter(Boolean).join(' · ')}
-          </Text>
-          {job.repeats ? <Icon glyph={Repeat} ink="muted" size={16} /> : null}
-        </Inline>
+    <Touchable onPress={() => router.push(`/job/${job.id}`)} style={styles.row}>
+      <Stack fill>
+        <JobWords job={job} detail={detail} badge={badge} />
       </Stack>
-      {when}
+      <View style={styles.date}>
+        <Compact>{when}</Compact>
+      </View>
     </Touchable>
   );
 }
@@ -131,13 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
   date: { minWidth: 36, alignItems: 'center' },
-  time: { minWidth: 72 },
 });

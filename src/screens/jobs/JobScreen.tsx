@@ -1,12 +1,9 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { isOpen } from '../../core/jobs/job-rows';
 import { readJobView, type JobView } from '../../core/jobs/job-view';
 import { useFormat } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
-import { Button, IconButton } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
-import { Inline } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Shortcuts } from '../../ui/Shortcuts';
@@ -15,11 +12,14 @@ import { JobDocuments } from '../documents/JobDocuments';
 import { FollowUps } from '../follow-ups/FollowUps';
 import { useRecordActions } from '../records/useRecordActions';
 import { ClashWarning } from '../schedule/ClashWarning';
-import { LineRow } from '../shared/lines/LineEditor';
+import { ContactShortcuts } from '../shared/ContactShortcuts';
+import { EditButton } from '../shared/EditButton';
+import { LineRow } from '../shared/lines/LineRow';
 import { MenuButton } from '../shared/MenuButton';
+import { NextSteps } from '../shared/NextSteps';
 import { Tags } from '../tags/Tags';
 import { JobReports } from '../work-reports/JobReports';
-import { JobDetails, OnTheWay } from './JobDetails';
+import { JobDetails } from './JobDetails';
 import { JobStanding } from './JobStanding';
 import { useJobActions } from './useJobActions';
 
@@ -38,42 +38,34 @@ function LoadedJob({ job }: { job: JobView }) {
 
   const actions = (
     <>
-      <IconButton label="Edit" icon={Pencil} onPress={() => router.push(`/job/edit?id=${id}`)} />
+      <EditButton path={`/job/edit?id=${id}`} />
       <MenuButton title={title} options={[...menu, ...options]} />
     </>
   );
-  const buttons = footer.map(({ label, onPress }, index) => (
-    <Button
-      key={label}
-      fill
-      kind={index === footer.length - 1 ? 'main' : 'plain'}
-      label={label}
-      onPress={onPress}
-      disabled={pending}
-    />
-  ));
-
   return (
     <Screen
       title={title}
       actions={actions}
-      footer={footer.length > 0 && <Inline>{buttons}</Inline>}
+      footer={footer.length > 0 && <NextSteps steps={footer} pending={pending} />}
     >
       {banner}
       <JobStanding job={job} onChange={setStatus} />
       {isOpen(job) && (
-        <>
-          <ClashWarning
-            jobId={id}
-            scheduledOn={scheduledOn}
-            scheduledTime={scheduledTime}
-            lengthMinutes={lengthMinutes}
-          />
-          <OnTheWay job={job} />
-        </>
+        <ClashWarning
+          jobId={id}
+          scheduledOn={scheduledOn}
+          scheduledTime={scheduledTime}
+          lengthMinutes={lengthMinutes}
+        />
       )}
+      <ContactShortcuts
+        {...job.customer}
+        address={job.address}
+        onMyWay={isOpen(job) ? job.onMyWay : undefined}
+      />
       <JobDetails job={job} />
       <Shortcuts items={shortcuts} />
+      <JobDocuments jobId={id} />
       {job.lines.length > 0 && (
         <Section title="Lines">
           <Rows>
@@ -89,7 +81,6 @@ function LoadedJob({ job }: { job: JobView }) {
         </Section>
       )}
       <JobReports reports={job.reports} />
-      <JobDocuments jobId={id} />
       <Section title="Attachments">
         <Attachments owner={owner} />
       </Section>

@@ -14,17 +14,16 @@ import { setNoCharge } from '../../core/billing/to-invoice';
 import type { JobStatus, ReportKind } from '../../core/db/tables/jobs';
 import { isOpen } from '../../core/jobs/job-rows';
 import { nextSteps, type JobStep, type JobView } from '../../core/jobs/job-view';
-
 import { JOB_STATUS_LABELS, setJobStatus } from '../../core/jobs/status';
 import { addReport, openReport } from '../../core/jobs/work-reports';
 import { useFormat } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../ui/Dialog';
 import type { Shortcut } from '../../ui/Shortcuts';
-import { useToast } from '../../ui/Toast';
 import { useStartDocument } from '../documents/useStartDocument';
 import { useInvoiceJob } from '../invoicing/useInvoiceJob';
 import { useVisitActions } from '../schedule/useVisitActions';
+import { useOfferUndo } from '../shared/useOfferUndo';
 
 /** Sorts what can be done with a job into its footer, its shortcuts and its menu. */
 export function useJobActions(job: JobView) {
@@ -32,7 +31,7 @@ export function useJobActions(job: JobView) {
   const router = useRouter();
   const format = useFormat();
   const dialog = useDialog();
-  const toast = useToast();
+  const offerUndo = useOfferUndo();
   const startDocument = useStartDocument();
   const invoiceJob = useInvoiceJob();
   const { cancelOptions } = useVisitActions();
@@ -45,10 +44,9 @@ export function useJobActions(job: JobView) {
       const following = nextVisit?.scheduledOn
         ? `. Next visit ${format.day(nextVisit.scheduledOn)}`
         : '';
-      toast({
-        message: `Job ${JOB_STATUS_LABELS[next].toLowerCase()}${following}`,
-        action: { label: 'Undo', onPress: () => run(() => store.write(setJobStatus, id, before)) },
-      });
+      offerUndo(`Job ${JOB_STATUS_LABELS[next].toLowerCase()}${following}`, () =>
+        store.write(setJobStatus, id, before),
+      );
     });
   const report =
     (kind: ReportKind, command = openReport) =>

@@ -2,14 +2,13 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Merge from 'lucide-react-native/icons/merge';
 import Milestone from 'lucide-react-native/icons/milestone';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { readLead, type Lead } from '../../core/contacts/leads';
 import { readTagsOf } from '../../core/tags/tag-links';
 import { useBusiness } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Card, Rows } from '../../ui/Card';
 import { Segments } from '../../ui/Choice';
 import { Inline } from '../../ui/layout';
@@ -23,6 +22,7 @@ import { FollowUps } from '../follow-ups/FollowUps';
 import { mergePath } from '../records/record-routes';
 import { useRecordActions } from '../records/useRecordActions';
 import { ContactShortcuts } from '../shared/ContactShortcuts';
+import { EditButton } from '../shared/EditButton';
 import { MenuButton } from '../shared/MenuButton';
 import { Timeline } from '../shared/Timeline';
 import { TagBadges } from '../tags/TagBadges';
@@ -51,7 +51,7 @@ export function LeadScreen() {
   const merge = () => router.push(mergePath({ kind: 'lead', id }));
   const actions = (
     <>
-      <IconButton label="Edit" icon={Pencil} onPress={() => router.push(`/lead/edit?id=${id}`)} />
+      <EditButton path={`/lead/edit?id=${id}`} />
       <MenuButton
         title={name}
         options={[

@@ -1,10 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { Button } from '../../ui/Button';
 import { optionsFrom, Segments } from '../../ui/Choice';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { RecordToolsButton } from '../records/record-tools';
+import { AddButton } from '../shared/AddButton';
 import { Board } from './board/Board';
 import { LeadList } from './LeadList';
 
@@ -12,22 +10,15 @@ const VIEWS = optionsFrom({ list: 'List', board: 'Board' });
 
 export function LeadsScreen() {
   const router = useRouter();
-  const params = useLocalSearchParams<{ view?: string }>();
-  const [view, setView] = useState(params.view === 'board' ? 'board' : 'list');
+  const view = useLocalSearchParams<{ view?: string }>().view === 'board' ? 'board' : 'list';
+  const setView = (chosen: string) => router.setParams({ view: chosen });
   return (
     <Screen
       place="tab"
       title="Leads"
       scroll={false}
       actions={<RecordToolsButton />}
-      footer={
-        <Button
-          kind="main"
-          icon={Plus}
-          label="Add lead"
-          onPress={() => router.push('/lead/edit')}
-        />
-      }
+      footer={<AddButton what="lead" path="/lead/edit" />}
     >
       <Toolbar>
         <Segments<string> label="View" options={VIEWS} value={view} onChange={setView} />

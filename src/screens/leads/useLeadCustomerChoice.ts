@@ -4,7 +4,7 @@ import { findCustomersLike } from '../../core/contacts/conversion';
 import { describeMatch } from '../../core/contacts/duplicate-keys';
 import type { Store } from '../../core/db/store';
 import { useDialog } from '../../ui/Dialog';
-import { standingOf } from '../records/useDuplicateWarning';
+import { describeKind } from '../records/record-routes';
 
 /** Which customer a lead should become. It asks only when one matches, and null is cancel. */
 export function useLeadCustomerChoice() {
@@ -17,7 +17,7 @@ export function useLeadCustomerChoice() {
       options: [
         ...customers.map((customer) => ({
           label: `Link to ${customer.name}`,
-          detail: `${standingOf(customer)} · ${describeMatch(customer.fields)}`,
+          detail: `${describeKind(customer)} · ${describeMatch(customer.fields)}`,
           icon: Link,
           id: customer.id,
         })),

@@ -5,6 +5,7 @@ import { LEAD_STAGES, type LeadStage } from '../../core/db/tables/contacts';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../ui/Dialog';
 import { useToast } from '../../ui/Toast';
+import { useOfferUndo } from '../shared/useOfferUndo';
 import { useLeadCustomerChoice } from './useLeadCustomerChoice';
 
 type Movable = Pick<Lead, 'id' | 'name' | 'stage'>;
@@ -13,6 +14,7 @@ type Movable = Pick<Lead, 'id' | 'name' | 'stage'>;
 export function useLeadSteps() {
   const dialog = useDialog();
   const toast = useToast();
+  const offerUndo = useOfferUndo();
   const chooseCustomer = useLeadCustomerChoice();
   const { run } = useAction();
 
@@ -36,8 +38,7 @@ export function useLeadSteps() {
           cancel: 'Not yet',
         }));
       if (wantsCustomer) return makeCustomer(store, lead);
-      const undo = () => run(() => store.write(moveLead, lead.id, lead.stage));
-      toast({ message: `Moved to ${stage}`, action: { label: 'Undo', onPress: undo } });
+      offerUndo(`Moved to ${stage}`, () => store.write(moveLead, lead.id, lead.stage));
     });
 
   const askStage = (lead: Movable) =>

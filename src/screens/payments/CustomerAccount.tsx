@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { readCustomerBalance } from '../../core/billing/document-list';
 import { useFormat } from '../../hooks/app';
@@ -17,7 +16,13 @@ export function CustomerAccount({ customerId }: { customerId: string }) {
   return (
     <Rows>
       {owedCents > 0 && (
-        <Row icon={ScrollText} title="Owes" value={money(owedCents)} onPress={openStatement} />
+        <Row
+          icon={ScrollText}
+          title="Owes"
+          detail="See statement"
+          value={money(owedCents)}
+          onPress={openStatement}
+        />
       )}
       {refundDueCents > 0 && (
         <Row
@@ -37,22 +42,4 @@ export function CustomerAccount({ customerId }: { customerId: string }) {
       )}
     </Rows>
   );
-}
-
-/** The money entries of a customer's menu. */
-export function useAccountOptions(customerId: string) {
-  const router = useRouter();
-  return [
-    {
-      label: 'Statement',
-      icon: ScrollText,
-      onPress: () => router.push(`/statement?customerId=${customerId}`),
-    },
-    {
-      label: 'Add opening balance',
-      detail: 'What they owed before you used this app',
-      icon: BookOpen,
-      onPress: () => router.push(`/payment/opening-balance?customerId=${customerId}`),
-    },
-  ];
 }

@@ -1,37 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { counted } from '../../core/base/format';
-import { sumBy } from '../../core/base/money';
-import {
-  readOpenInvoices,
-  readUsualMethod,
-  recordLumpSum,
-  spreadOldestFirst,
-} from '../../core/billing/payments';
-import { documentName, METHOD_LABELS } from '../../core/billing/wording';
-import { readCustomer } from '../../core/contacts/customers';
-import type { Reader } from '../../core/db/store';
+import { readAccount, type Account } from '../../core/billing/payment-forms';
+import { recordLumpSum, spreadOldestFirst } from '../../core/billing/payments';
+import { documentName } from '../../core/billing/wording';
 import { useBusiness, useStore } from '../../hooks/app';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
-import { optionsFrom } from '../../ui/Choice';
 import { Text } from '../../ui/Text';
 import { DecimalField } from '../shared/form/DecimalField';
-import { FormChoice, FormDate, FormNumber, FormText, useField } from '../shared/form/fields';
+import { FormNumber, useField } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
-import { useAfterPayment } from './useOpenReceipt';
+import { PaidFields } from './PaidFields';
+import { useAfterPayment } from './useAfterPayment';
 
 const INVOICES_AT_FIRST = 10;
-
-async function readAccount(r: Reader, customerId: string) {
-  return {
-    customer: await readCustomer(r, customerId),
-    invoices: await readOpenInvoices(r, customerId),
-    method: await readUsualMethod(r, customerId),
-  };
-}
 
 /** One payment over any of a customer's unpaid invoices. */
 export function LumpSumScreen() {
@@ -39,13 +24,12 @@ export function LumpSumScreen() {
   return account && <LumpSumForm account={account} />;
 }
 
-function LumpSumForm({ account }: { account: Awaited<ReturnType<typeof readAccount>> }) {
+function LumpSumForm({ account }: { account: Account }) {
   // The fields match the invoices by position, so the list must not shift under them.
-  const [{ customer, invoices, method }] = useState(account);
+  const [{ customer, invoices, owedCents, method }] = useState(account);
   const [id] = useState(useStore().newId);
   const [limit, setLimit] = useState(INVOICES_AT_FIRST);
   const { format, today } = useBusiness();
-  const owedCents = sumBy(invoices, (invoice) => invoice.balanceCents);
   const form = useForm({
     initial: {
       id,
@@ -76,9 +60,7 @@ function LumpSumForm({ account }: { account: Awaited<ReturnType<typeof readAccou
         unit="money"
         hint={`${format.money(owedCents)} is owed on ${counted(invoices.length, 'invoice')}.`}
       />
-      <FormChoice form={form} name="method" label="Method" options={optionsFrom(METHOD_LABELS)} />
-      <FormDate form={form} name="date" label="Date" max={today} />
-      <FormText form={form} name="reference" label="Reference" />
+      <PaidFields form={form} />
       {invoices.length > 1 && (
         <Section title="Paid towards">
           <Text variant="caption">Oldest first. Change any amount to spread it differently.</Text>

@@ -1,17 +1,16 @@
 import { useRouter } from 'expo-router';
 import ListIcon from 'lucide-react-native/icons/list';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { listPriceItems } from '../../core/pricing/price-list';
 import { rateLabel } from '../../core/settings/tax-rates';
 import { useBusiness } from '../../hooks/app';
 import { usePages } from '../../hooks/useRead';
-import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { AddButton } from '../shared/AddButton';
 
 export function PriceListScreen() {
   const router = useRouter();
@@ -21,14 +20,7 @@ export function PriceListScreen() {
     <Screen
       title="Price list"
       scroll={false}
-      footer={
-        <Button
-          kind="main"
-          icon={Plus}
-          label="Add item"
-          onPress={() => router.push('/settings/price')}
-        />
-      }
+      footer={<AddButton what="item" path="/settings/price" />}
     >
       <Toolbar>
         <SearchField label="Search the price list" value={search} onChange={setSearch} />

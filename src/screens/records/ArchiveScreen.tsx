@@ -38,7 +38,7 @@ export function ArchiveScreen() {
   }
 
   return (
-    <Screen title="Archive" scroll={false}>
+    <Screen title="Archived records" scroll={false}>
       <Toolbar>
         <Segments
           label="Kind of record"

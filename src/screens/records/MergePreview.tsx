@@ -13,7 +13,7 @@ import { Rows } from '../../ui/Card';
 import { useDialog } from '../../ui/Dialog';
 import { Inline, Stack } from '../../ui/layout';
 import { Screen, useGoBack } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { Compact, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { RECORD_KINDS, recordPath } from './record-routes';
@@ -107,14 +107,16 @@ function SideBySide({ label, left, right }: { label?: string; left: ReactNode; r
           {label}
         </Text>
       ) : null}
-      <Inline gap="md" align="flex-start">
-        <Stack gap="none" fill>
-          {left}
-        </Stack>
-        <Stack gap="none" fill>
-          {right}
-        </Stack>
-      </Inline>
+      <Compact>
+        <Inline gap="md" align="flex-start">
+          <Stack gap="none" fill>
+            {left}
+          </Stack>
+          <Stack gap="none" fill>
+            {right}
+          </Stack>
+        </Inline>
+      </Compact>
     </View>
   );
 }

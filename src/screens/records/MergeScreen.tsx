@@ -9,7 +9,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { RecordSearch } from '../search/RecordSearch';
 import { MergePreview } from './MergePreview';
-import { standingOf } from './useDuplicateWarning';
+import { describeKind } from './record-routes';
 
 const toRef = (kind: string | undefined, id: string): ContactRef => ({
   kind: kind === 'lead' ? 'lead' : 'customer',
@@ -48,7 +48,7 @@ function ChooseDuplicate({ id }: { id: string }) {
                 key={match.id}
                 title={match.name}
                 detail={describeMatch(match.fields)}
-                badge={<Badge label={standingOf(match)} />}
+                badge={<Badge label={describeKind(match)} />}
                 onPress={() => choose(match)}
               />
             ))}

@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../ui/Dialog';
 import { useToast } from '../../ui/Toast';
+import { useOfferUndo } from '../shared/useOfferUndo';
 import { RECORD_KINDS } from './record-routes';
 
 const labelOf = (owner: Owner) => RECORD_KINDS[identify(owner).kind].label;
@@ -15,6 +16,7 @@ const labelOf = (owner: Owner) => RECORD_KINDS[identify(owner).kind].label;
 export function useArchiving() {
   const dialog = useDialog();
   const toast = useToast();
+  const offerUndo = useOfferUndo();
   const format = useFormat();
   const { run } = useAction();
 
@@ -44,8 +46,7 @@ export function useArchiving() {
     run(async (store) => {
       if (!(await mayArchive(store, owner))) return;
       await store.write(setArchived, owner, true);
-      const undo = { label: 'Undo', onPress: () => restore(owner) };
-      toast({ message: `${labelOf(owner)} archived`, action: undo });
+      offerUndo(`${labelOf(owner)} archived`, async () => restore(owner));
     });
 
   /** `leave` runs first, so that no screen is left showing a record that has gone. */

@@ -1,18 +1,13 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { describeMatch, MATCH_FIELDS, type Comparable } from '../../core/contacts/duplicate-keys';
-import { findDuplicates, type Duplicate } from '../../core/contacts/duplicates';
+import { findDuplicates } from '../../core/contacts/duplicates';
 import type { Store } from '../../core/db/store';
 import { asOwner } from '../../core/timeline/owner';
 import { useDialog } from '../../ui/Dialog';
-import { RECORD_KINDS, recordPath } from './record-routes';
+import { describeKind, RECORD_KINDS, recordPath } from './record-routes';
 
 const MOST_LISTED = 5;
-
-/** `Customer`, or `Archived lead` */
-export function standingOf({ kind, archived }: Pick<Duplicate, 'kind' | 'archived'>): string {
-  return archived ? `Archived ${kind}` : RECORD_KINDS[kind].label;
-}
 
 /**
  * Gives whether to go on and save a contact, asking first if it matches another. "Open existing"
@@ -36,7 +31,7 @@ export function useDuplicateWarning() {
       options: [
         ...matches.map((match) => ({
           label: 'Open existing',
-          detail: `${match.name} · ${standingOf(match)} · ${describeMatch(match.fields)}`,
+          detail: `${match.name} · ${describeKind(match)} · ${describeMatch(match.fields)}`,
           icon: RECORD_KINDS[match.kind].icon,
           path: recordPath(asOwner(match)),
         })),

@@ -8,13 +8,13 @@ import { useAction } from '../../hooks/useAction';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { useToast } from '../../ui/Toast';
 import { Calendar } from '../shared/form/Calendar';
+import { useOfferUndo } from '../shared/useOfferUndo';
 
 /** For a wet day: moves everything still to do, with Undo. */
 export function MoveDayButton({ day, count }: { day: CalendarDate; count: number }) {
   const format = useFormat();
-  const toast = useToast();
+  const offerUndo = useOfferUndo();
   const { run } = useAction();
   const [open, setOpen] = useState(false);
   const [month, setMonth] = useState(day);
@@ -31,10 +31,9 @@ export function MoveDayButton({ day, count }: { day: CalendarDate; count: number
     if (target === day) return;
     run(async (store) => {
       const ids = await store.write(moveDay, day, target);
-      toast({
-        message: `${counted(ids.length, 'job')} moved to ${format.day(target)}`,
-        action: { label: 'Undo', onPress: () => run(() => store.write(moveJobsTo, ids, day)) },
-      });
+      offerUndo(`${counted(ids.length, 'job')} moved to ${format.day(target)}`, () =>
+        store.write(moveJobsTo, ids, day),
+      );
     });
   }
 

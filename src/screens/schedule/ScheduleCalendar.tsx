@@ -10,7 +10,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Rows } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Compact, Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { DayGrid, useWeeks, type DayPicking } from '../shared/form/DayGrid';
@@ -35,21 +35,23 @@ export function ScheduleCalendar({
   return (
     <Rows>
       <View style={styles.card}>
-        <Inline gap="none">
-          <Touchable
-            aria-label={`${format.month(around)}, show the ${otherSpan}`}
-            onPress={() => setSpan(otherSpan)}
-            style={styles.title}
-          >
-            <Text variant="strong">{format.month(around)}</Text>
-            <Icon glyph={span === 'week' ? ChevronDown : ChevronUp} ink="muted" size={20} />
-          </Touchable>
-          {!weeks.flat().includes(today) && (
-            <Button kind="quiet" label="Today" onPress={() => setAround(today)} />
-          )}
-          <IconButton label={`Previous ${span}`} icon={ChevronLeft} onPress={turn(-1)} />
-          <IconButton label={`Next ${span}`} icon={ChevronRight} onPress={turn(1)} />
-        </Inline>
+        <Compact>
+          <Inline gap="none">
+            <Touchable
+              aria-label={`${format.month(around)}, show the ${otherSpan}`}
+              onPress={() => setSpan(otherSpan)}
+              style={styles.title}
+            >
+              <Text variant="strong">{format.month(around)}</Text>
+              <Icon glyph={span === 'week' ? ChevronDown : ChevronUp} ink="muted" size={20} />
+            </Touchable>
+            {!weeks.flat().includes(today) && (
+              <Button kind="quiet" label="Today" onPress={() => setAround(today)} />
+            )}
+            <IconButton label={`Previous ${span}`} icon={ChevronLeft} onPress={turn(-1)} />
+            <IconButton label={`Next ${span}`} icon={ChevronRight} onPress={turn(1)} />
+          </Inline>
+        </Compact>
         <DayGrid showJobs weeks={weeks} selected={selected} onSelect={select} />
       </View>
     </Rows>

@@ -10,13 +10,13 @@ import { storeVisit, type VisitRef } from '../../core/jobs/series';
 import { setJobStatus } from '../../core/jobs/status';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../ui/Dialog';
-import { useToast } from '../../ui/Toast';
+import { useOfferUndo } from '../shared/useOfferUndo';
 
 /** What can be done with one visit of a series, stored or projected. */
 export function useVisitActions() {
   const router = useRouter();
   const dialog = useDialog();
-  const toast = useToast();
+  const offerUndo = useOfferUndo();
   const { run } = useAction();
 
   const cancelOptions = (visit: VisitRef & { status: JobStatus }) => [
@@ -27,8 +27,7 @@ export function useVisitActions() {
       onPress: () =>
         run(async (store) => {
           const id = await store.write(skipVisit, visit);
-          const undo = () => run(() => store.write(setJobStatus, id, visit.status));
-          toast({ message: 'Visit skipped', action: { label: 'Undo', onPress: undo } });
+          offerUndo('Visit skipped', () => store.write(setJobStatus, id, visit.status));
         }),
     },
     {

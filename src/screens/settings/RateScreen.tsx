@@ -73,7 +73,12 @@ export function RateScreen() {
           onPress={() => parts.remove(1)}
         />
       )}
-      <FormToggle form={form} name="isDefault" label="Use on new lines" />
+      <FormToggle
+        form={form}
+        name="isDefault"
+        label="Default rate"
+        hint="New lines start with it, unless the customer has a rate of their own."
+      />
     </FormScreen>
   );
 }

@@ -1,17 +1,17 @@
 import { useRouter } from 'expo-router';
 import Percent from 'lucide-react-native/icons/percent';
-import Plus from 'lucide-react-native/icons/plus';
 import { saveProfile } from '../../core/settings/profile';
 import { rateLabel } from '../../core/settings/tax-rates';
 import { useBusiness } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { Card, Rows } from '../../ui/Card';
 import { Empty } from '../../ui/Empty';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
+import { AddButton } from '../shared/AddButton';
 
 export function TaxScreen() {
   const router = useRouter();
@@ -20,17 +20,7 @@ export function TaxScreen() {
   const live = rates.filter((rate) => !rate.retired);
 
   return (
-    <Screen
-      title="Tax"
-      footer={
-        <Button
-          kind="main"
-          icon={Plus}
-          label="Add tax rate"
-          onPress={() => router.push('/settings/rate')}
-        />
-      }
-    >
+    <Screen title="Tax" footer={<AddButton what="tax rate" path="/settings/rate" />}>
       {live.length === 0 && (
         <Empty
           icon={Percent}
@@ -48,6 +38,12 @@ export function TaxScreen() {
           />
         ))}
       </Rows>
+      {live.length > 1 && (
+        <Text variant="caption">
+          Choose a rate on each line. A customer in another tax area can have their own, under More
+          on their form.
+        </Text>
+      )}
       {(live.length > 0 || profile.pricesIncludeTax) && (
         <Card>
           <Toggle

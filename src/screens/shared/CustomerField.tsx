@@ -1,3 +1,5 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -26,6 +28,7 @@ const readChosen = async (r: Reader, id: string | null) => (id ? readCustomer(r,
 /** Searches the customers, and adds the missing one in place. */
 export function CustomerField({ value, onChange, error }: CustomerFieldProps) {
   const chosen = useRead(readChosen, value);
+  const router = useRouter();
   const maySave = useDuplicateWarning();
   const { run } = useAction();
   const [open, setOpen] = useState(false);
@@ -49,6 +52,14 @@ export function CustomerField({ value, onChange, error }: CustomerFieldProps) {
         error={error}
         onPress={() => setOpen(true)}
       />
+      {chosen && !(chosen.phone ?? chosen.email ?? chosen.billingAddress) && (
+        <Button
+          kind="quiet"
+          icon={Plus}
+          label="Add their phone and address"
+          onPress={() => router.push(`/customer/edit?id=${chosen.id}`)}
+        />
+      )}
       <Sheet
         tall
         title="Choose a customer"

@@ -1,32 +1,29 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import type { Printable } from '../../core/base/services/printer';
-import type { Store } from '../../core/db/store';
 import { sharePdf } from '../../core/printing/share-pdf';
 import { previewWidth } from '../../core/printing/styles';
 import { useDevice } from '../../hooks/app';
-import { useAction } from '../../hooks/useAction';
+import { useAction, type Action } from '../../hooks/useAction';
 import { Button } from '../../ui/Button';
 import { Inline } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 
 interface PreviewScreenProps {
+  /** Says what the page is. */
+  subtitle: string | undefined;
   page: Printable | undefined;
-  /** Runs before sharing. Gives the page to share, or null to share nothing. */
-  beforeShare?: (store: Store) => Promise<Printable | null>;
+  /** Takes the place of sharing the page as it stands. */
+  onShare?: Action;
 }
 
 /** Any page as it will print, with Share and Print. */
-export function PreviewScreen({ page, beforeShare }: PreviewScreenProps) {
+export function PreviewScreen({ subtitle, page, onShare }: PreviewScreenProps) {
   const device = useDevice();
   const { run, pending } = useAction();
   if (!page) return <Screen title="Preview" />;
 
-  const share = () =>
-    run(async (store) => {
-      const final = beforeShare ? await beforeShare(store) : page;
-      if (final) await sharePdf(device, final);
-    });
+  const share = () => run(onShare ?? (() => sharePdf(device, page)));
   const footer = (
     <Inline>
       <Button
@@ -39,7 +36,7 @@ export function PreviewScreen({ page, beforeShare }: PreviewScreenProps) {
     </Inline>
   );
   return (
-    <Screen title={page.name} scroll={false} footer={footer}>
+    <Screen title="Preview" subtitle={subtitle} scroll={false} footer={footer}>
       <device.PageView html={page.html} width={previewWidth(page.paper)} />
     </Screen>
   );

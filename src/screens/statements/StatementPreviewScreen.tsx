@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { readCustomer } from '../../core/contacts/customers';
 import { readStatementPage } from '../../core/printing/statement-page';
 import { useDevice } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
@@ -10,7 +11,11 @@ export function StatementPreviewScreen() {
     from: string;
     to: string;
   }>();
+  const customer = useRead(readCustomer, customerId);
   return (
-    <PreviewScreen page={useRead(readStatementPage, useDevice().files, customerId, { from, to })} />
+    <PreviewScreen
+      subtitle={customer && `Statement for ${customer.name}`}
+      page={useRead(readStatementPage, useDevice().files, customerId, { from, to })}
+    />
   );
 }

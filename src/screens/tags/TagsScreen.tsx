@@ -1,26 +1,19 @@
 import { useRouter } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import TagIcon from 'lucide-react-native/icons/tag';
 import { listTags } from '../../core/tags/tags';
 import { useRead } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { AddButton } from '../shared/AddButton';
 import { COLOR_NAMES, TAG_TONES } from './TagBadges';
 
 export function TagsScreen() {
   const router = useRouter();
   return (
-    <Screen
-      title="Tags"
-      scroll={false}
-      footer={
-        <Button kind="main" icon={Plus} label="Add tag" onPress={() => router.push('/tag/edit')} />
-      }
-    >
+    <Screen title="Tags" scroll={false} footer={<AddButton what="tag" path="/tag/edit" />}>
       <List
         pages={{ items: useRead(listTags) }}
         renderRow={({ id, label, color }) => (

@@ -18,18 +18,18 @@ import { Inline, Stack } from '../../ui/layout';
 import { Shortcuts } from '../../ui/Shortcuts';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
-import { useToast } from '../../ui/Toast';
 import { Touchable } from '../../ui/Touchable';
 import { photoLabel, PhotoViewer } from '../attachments/PhotoViewer';
 import { usePickFiles } from '../attachments/usePickFiles';
 import { StoredImage } from '../shared/StoredImage';
+import { useOfferUndo } from '../shared/useOfferUndo';
 import { useListField } from './useListField';
 
 /** Photos are stored as they are added. Their captions are typed, so they save with the form. */
 export function ReportPhotos({ form, report }: { form: Form<ReportInput>; report: WorkReport }) {
   const { id, jobId, photos } = report;
   const device = useDevice();
-  const toast = useToast();
+  const offerUndo = useOfferUndo();
   const { run } = useAction();
   const captions = useListField(form, 'captions');
   const [opened, setOpened] = useState<number | null>(null);
@@ -42,8 +42,7 @@ export function ReportPhotos({ form, report }: { form: Form<ReportInput>; report
   const remove = (photo: ReportPhoto) =>
     run(async (store) => {
       await store.write(removeReportPhoto, photo);
-      const undo = () => run(() => store.write(putReportPhoto, photo));
-      toast({ message: 'Photo deleted', action: { label: 'Undo', onPress: undo } });
+      offerUndo('Photo deleted', () => store.write(putReportPhoto, photo));
     });
 
   return (

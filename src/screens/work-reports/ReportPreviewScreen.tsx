@@ -1,4 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { readReportView } from '../../core/jobs/report-view';
+import { REPORT_LABELS } from '../../core/jobs/work-reports';
 import { readReportPage } from '../../core/printing/report-page';
 import { useDevice } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
@@ -6,5 +8,9 @@ import { PreviewScreen } from '../shared/PreviewScreen';
 
 export function ReportPreviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <PreviewScreen page={useRead(readReportPage, useDevice().files, id)} />;
+  const report = useRead(readReportView, id);
+  const subtitle = report && `${REPORT_LABELS[report.kind]} for ${report.customerName}`;
+  return (
+    <PreviewScreen subtitle={subtitle} page={useRead(readReportPage, useDevice().files, id)} />
+  );
 }

@@ -7,7 +7,7 @@ import { shiftDate, startOf, type CalendarDate } from '../../../core/base/calend
 import { useFormat } from '../../../hooks/app';
 import { IconButton } from '../../../ui/Button';
 import { Inline, Stack } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { Compact, Text } from '../../../ui/Text';
 import { size, space } from '../../../ui/theme';
 import { DayGrid, useWeeks, type DayPicking } from './DayGrid';
 
@@ -31,9 +31,11 @@ export function Calendar({ month, onMonthChange, ...picking }: CalendarProps) {
         <IconButton label="Previous year" icon={ChevronsLeft} ink="muted" onPress={turn(-12)} />
         <IconButton label="Previous month" icon={ChevronLeft} onPress={turn(-1)} />
         <Stack fill>
-          <Text variant="strong" align="center">
-            {format.month(first)}
-          </Text>
+          <Compact>
+            <Text variant="strong" align="center">
+              {format.month(first)}
+            </Text>
+          </Compact>
         </Stack>
         <IconButton label="Next month" icon={ChevronRight} onPress={turn(1)} />
         <IconButton label="Next year" icon={ChevronsRight} ink="muted" onPress={turn(12)} />

@@ -6,7 +6,7 @@ import { readBusyDays } from '../../../core/jobs/schedule';
 import { useBusiness, useDevice, useFormat } from '../../../hooks/app';
 import { useRead } from '../../../hooks/useRead';
 import { Inline, Stack } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { Compact, Text } from '../../../ui/Text';
 import { radius, size, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
@@ -45,28 +45,30 @@ export function DayGrid({ weeks, showJobs, ...picking }: DayPicking & { weeks: W
   const busy = useRead(readBusyDays, showJobs ? weeks.flat().filter((date) => date !== null) : []);
   const wholeWeek = weeks.find((week) => week.every((date) => date !== null));
   return (
-    <Stack gap="none">
-      <Inline gap="none">
-        {wholeWeek?.map((date) => (
-          <Stack key={date} fill>
-            <Text variant="small" ink="muted" align="center" lines={1}>
-              {format.weekday(date)}
-            </Text>
-          </Stack>
-        ))}
-      </Inline>
-      {weeks.map((week, row) => (
-        <Inline key={row} gap="none">
-          {week.map((date, column) =>
-            date ? (
-              <Day key={column} {...picking} date={date} jobs={busy?.[date] ?? 0} />
-            ) : (
-              <View key={column} style={styles.day} />
-            ),
-          )}
+    <Compact>
+      <Stack gap="none">
+        <Inline gap="none">
+          {wholeWeek?.map((date) => (
+            <Stack key={date} fill>
+              <Text variant="small" ink="muted" align="center" lines={1}>
+                {format.weekday(date)}
+              </Text>
+            </Stack>
+          ))}
         </Inline>
-      ))}
-    </Stack>
+        {weeks.map((week, row) => (
+          <Inline key={row} gap="none">
+            {week.map((date, column) =>
+              date ? (
+                <Day key={column} {...picking} date={date} jobs={busy?.[date] ?? 0} />
+              ) : (
+                <View key={column} style={styles.day} />
+              ),
+            )}
+          </Inline>
+        ))}
+      </Stack>
+    </Compact>
   );
 }
 

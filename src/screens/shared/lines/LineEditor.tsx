@@ -3,15 +3,15 @@ import { memo, useCallback, useState } from 'react';
 import { useFormState, type FieldPath } from 'react-hook-form';
 import { attempt, Refusal } from '../../../core/base/refusal';
 import { validate } from '../../../core/base/validation';
+import type { LineContext } from '../../../core/billing/suggestions';
 import type { Line } from '../../../core/db/tables/pricing';
-import { lineCents, linesSchema, MAX_LINES, singleLine } from '../../../core/pricing/lines';
-import { rateLabel } from '../../../core/settings/tax-rates';
-import { useBusiness } from '../../../hooks/app';
+import { linesSchema, MAX_LINES, singleLine } from '../../../core/pricing/lines';
 import type { Form } from '../../../hooks/useFormValues';
 import { Rows, Section } from '../../../ui/Card';
 import { FieldError } from '../../../ui/Field';
 import { Row } from '../../../ui/Row';
 import { useField } from '../form/fields';
+import { LineRow } from './LineRow';
 import { OpenLine } from './OpenLine';
 import { useStartingRate } from './useStartingRate';
 
@@ -19,10 +19,8 @@ interface WithLines {
   lines: Line[];
 }
 
-interface LineEditorProps<Values extends WithLines> {
+interface LineEditorProps<Values extends WithLines> extends LineContext {
   form: Form<Values>;
-  pricesIncludeTax: boolean;
-  customerId: string | null;
 }
 
 /** Edits a form's `lines`. One line is open at a time, so a hundred cost no more than one. */
@@ -82,6 +80,7 @@ export function LineEditor<Values extends WithLines>({
               key={`open ${index}`}
               line={line}
               errors={errors.lines?.[index]}
+              customerId={customerId}
               pricesIncludeTax={pricesIncludeTax}
               autoFocus={open.isNew}
               canMove={{ up: index > 0, down: index < lines.length - 1 }}
@@ -110,20 +109,3 @@ const ClosedLine = memo(function ClosedLine({
 }: Line & { index: number; onOpen: (index: number) => void }) {
   return <LineRow line={line} onPress={() => onOpen(index)} />;
 });
-
-export function LineRow({ line, onPress }: { line: Line; onPress?: () => void }) {
-  const { format, rates } = useBusiness();
-  const rate = rates.find(({ id }) => id === line.taxRateId);
-  const chargesTax = rate !== undefined || rates.some(({ retired }) => !retired);
-  return (
-    <Row
-      title={line.description || 'No description'}
-      detail={[
-        `${format.quantity(line.quantityMilli)} × ${format.money(line.unitCents)}`,
-        chargesTax && rateLabel(rate, format),
-      ]}
-      value={format.money(lineCents(line))}
-      onPress={onPress}
-    />
-  );
-}

@@ -3,8 +3,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { suggestLines, type LineContext } from '../../../core/billing/suggestions';
 import type { Line } from '../../../core/db/tables/pricing';
-import { suggestPrices } from '../../../core/pricing/price-list';
 import { useFormat } from '../../../hooks/app';
 import { useRead } from '../../../hooks/useRead';
 import { IconButton } from '../../../ui/Button';
@@ -16,10 +16,9 @@ import { space } from '../../../ui/theme';
 import { DecimalField } from '../form/DecimalField';
 import { RateField } from './RateField';
 
-interface OpenLineProps {
+interface OpenLineProps extends LineContext {
   line: Line;
   errors?: Partial<Record<keyof Line, { message?: string }>>;
-  pricesIncludeTax: boolean;
   autoFocus: boolean;
   canMove: { up: boolean; down: boolean };
   onChange: (line: Line) => void;
@@ -30,6 +29,7 @@ interface OpenLineProps {
 export function OpenLine({
   line,
   errors,
+  customerId,
   pricesIncludeTax,
   autoFocus,
   canMove,
@@ -39,7 +39,7 @@ export function OpenLine({
 }: OpenLineProps) {
   const format = useFormat();
   const [typed, setTyped] = useState('');
-  const suggestions = useRead(suggestPrices, typed, pricesIncludeTax);
+  const suggestions = useRead(suggestLines, typed, { customerId, pricesIncludeTax });
 
   function change(changes: Partial<Line>, search = '') {
     setTyped(search);

@@ -5,7 +5,7 @@ import { Screen } from '../../ui/Screen';
 import { ReportEditor } from './ReportEditor';
 import { SignedReport } from './SignedReport';
 
-export function ReportScreen() {
+export function WorkReportScreen() {
   const report = useRead(readReportView, useLocalSearchParams<{ id: string }>().id);
   if (!report) return <Screen title="" />;
   return report.signature ? (

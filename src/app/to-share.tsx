@@ -1,0 +1,1 @@
+export { ToShareScreen as default } from '../screens/invoicing/ToShareScreen';
