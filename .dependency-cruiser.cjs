@@ -75,6 +75,12 @@ module.exports = {
       { path: '^src/', pathNot: '^src/hooks/' },
       { path: library('@tanstack') },
     ),
+    // Routes load on first use, so start-up runs only what these import.
+    forbid(
+      'start-up-stays-light',
+      { path: '^(index|src/app/(_layout|\\(tabs\\)/(_layout|index)))\\.tsx$' },
+      { path: '^src/(core/(printing|transfer|reports)/|ui/charts)', reachable: true },
+    ),
     forbid('ui-knows-no-business', { path: '^src/ui/' }, { path: '^src/', pathNot: '^src/ui/' }),
   ],
   options: {

@@ -8,7 +8,7 @@ import { refuse } from '../../src/core/base/refusal';
 import type { Database } from '../../src/core/base/services/database';
 import { toConnection } from '../../src/phone/connection';
 import { files, writeBlob } from './files';
-import { fetchStartingBook } from './starting-book';
+import { fetchStartingBook, STORAGE_PREFIX } from './starting-book';
 
 let holdsLock = false;
 
@@ -25,7 +25,7 @@ async function claimTab(): Promise<void> {
 
 async function fillIfNew(db: SQLiteDatabase): Promise<void> {
   const isNew = (await db.getFirstAsync('select 1 from sqlite_schema')) === null;
-  const book = isNew && (await fetchStartingBook());
+  const book = await fetchStartingBook(isNew);
   if (!book) return;
   const source = await deserializeDatabaseAsync(book);
   await backupDatabaseAsync({ sourceDatabase: source, destDatabase: db });
@@ -45,8 +45,9 @@ async function serializeCommitted(): Promise<Uint8Array> {
   }
 }
 
-const FIRST_NAME = 'book.db';
-const liveName = () => localStorage.getItem('database') ?? FIRST_NAME;
+const FIRST_NAME = `${STORAGE_PREFIX}book.db`;
+const NAME_KEY = `${STORAGE_PREFIX}database`;
+const liveName = () => localStorage.getItem(NAME_KEY) ?? FIRST_NAME;
 
 /** The browser's SQLite has room for few files, so copies are images that open in memory. */
 export const database: Database = {
@@ -69,6 +70,6 @@ export const database: Database = {
   // Its files cannot be moved, so this one stays where it is and the next takes another name.
   async setAside(folder) {
     await files.writeText(`${folder}/where.txt`, `Kept in this browser's storage as ${liveName()}`);
-    localStorage.setItem('database', `book-${Date.now()}.db`);
+    localStorage.setItem(NAME_KEY, `book-${Date.now()}.db`);
   },
 };

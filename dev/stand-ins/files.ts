@@ -1,11 +1,12 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { toHex } from '@exodus/bytes/hex.js';
 import type { Files } from '../../src/core/base/services/files';
+import { STORAGE_PREFIX } from './starting-book';
 
 /** Files live in the browser's origin-private file system, so they survive a reload. */
 
 async function locate(path: string, create = false) {
-  const folders = ['app', ...path.split('/')];
+  const folders = [`${STORAGE_PREFIX}app`, ...path.split('/')];
   const name = folders.pop() ?? '';
   let folder = await navigator.storage.getDirectory();
   for (const child of folders) folder = await folder.getDirectoryHandle(child, { create });

@@ -1,7 +1,7 @@
 import { sampleLogo } from '../../testing/pictures';
 import type { App } from './app';
 
-export async function addLogo(app: App) {
+async function addLogo(app: App) {
   await app.pick('Add a logo', { name: 'logo.png', mimeType: 'image/png', buffer: sampleLogo() });
   await app.sees('Change');
 }
