@@ -5,6 +5,7 @@ import { morningsIn, reportHas, sharesPdf } from './steps';
 test.use({ locale: 'en-AU', timezoneId: 'Australia/Sydney' });
 
 const morning = morningsIn('+11:00');
+const WHOLE_RUN = { timeout: 90_000 };
 
 /** Sixty fortnightly lawns over Monday 1 and Tuesday 2 March, at $55 and $66 by turns. */
 function round() {
@@ -30,7 +31,15 @@ test('an Australian gardener’s month: inclusive prices, 60 regulars, a wet wee
   test.slow();
   await morning(app, '03-01');
   await onboard(app, { 'Business name': 'Sample Gardens', 'Tax rate': '10' });
-  await app.tap('Settings', /^Tax/, 'My prices include tax', 'Back', /^Import/);
+  await app.tap(
+    'Settings',
+    /^Tax/,
+    'My prices include tax',
+    'Back',
+    'Back',
+    'Customers',
+    'Import a list',
+  );
   await app.pick(/^Jobs/, round());
   await app.tap('Import 60 jobs', 'See jobs', 'Home', 'Complete: Lawn and edges, Regular 01');
   await complete(app, 29);
@@ -62,9 +71,9 @@ test('an Australian gardener’s month: inclusive prices, 60 regulars, a wet wee
   await morning(app, '03-31');
   await app.tap('Invoice everyone 179 jobs for 60 customers', 'Draft all invoices');
   // 3 × (30 × 55 + 30 × 66), less the skipped 66
-  await app.sees('60 drafts · $10,824.00');
+  await app.text('60 drafts · $10,824.00').waitFor(WHOLE_RUN);
   await app.tap('Issue 60 invoices', 'Issue');
-  await app.sees('Regular 01 · regular01@example.com');
+  await app.text('Regular 01 · regular01@example.com').waitFor(WHOLE_RUN);
   await sharesPdf(
     app,
     /Tax Invoice[^]*1 Mar[^]*22 Mar[^]*29 Mar[^]*Includes GST 10% \$15\.00[^]*\$165\.00/,

@@ -1,6 +1,7 @@
 import { sumBy } from '../base/money';
 import { readCustomer } from '../contacts/customers';
 import type { Reader } from '../db/store';
+import { readCustomerBalance } from './document-list';
 import { readDocumentView } from './document-view';
 import { readOpenInvoices, readUsualMethod } from './payments';
 import { payableCents } from './settlement';
@@ -11,10 +12,13 @@ export type Account = Awaited<ReturnType<typeof readAccount>>;
 /** How a payment on one invoice begins. With no balance, it offers what was written off. */
 export async function readPayable(r: Reader, invoiceId: string) {
   const invoice = await readDocumentView(r, invoiceId);
+  const customerId = invoice.customerId ?? '';
+  const { owedCents } = await readCustomerBalance(r, customerId);
   return {
     invoice,
+    otherOwedCents: owedCents - Math.max(invoice.balanceCents, 0),
     amountCents: invoice.balanceCents || payableCents(invoice),
-    method: await readUsualMethod(r, invoice.customerId ?? ''),
+    method: await readUsualMethod(r, customerId),
   };
 }
 

@@ -4,6 +4,7 @@ import { listCustomers, type CustomerFilter } from '../../core/contacts/customer
 import { useFormat } from '../../hooks/app';
 import { usePages } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/ChipRow';
 import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
@@ -26,7 +27,7 @@ export function CustomersScreen() {
       place="tab"
       title="Customers"
       scroll={false}
-      actions={<RecordToolsButton />}
+      actions={<RecordToolsButton kind="customer" />}
       footer={<AddButton what="customer" path="/customer/edit" />}
     >
       <Toolbar>
@@ -63,7 +64,13 @@ export function CustomersScreen() {
               icon={Users}
               title="No customers yet"
               hint="Add the people you work for. A name is enough."
-            />
+            >
+              <Button
+                kind="quiet"
+                label="Import a list"
+                onPress={() => router.push('/settings/import')}
+              />
+            </Empty>
           )
         }
       />

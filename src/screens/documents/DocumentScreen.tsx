@@ -2,24 +2,22 @@ import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { readDocumentView, type DocumentView } from '../../core/billing/document-view';
-import { rowsBelowTotal } from '../../core/billing/figures';
 import { documentName } from '../../core/billing/wording';
 import { useBusiness } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
 import { Banner } from '../../ui/Banner';
 import { Rows, Section } from '../../ui/Card';
 import { Inline, Stack } from '../../ui/layout';
-import { Fact, Row } from '../../ui/Row';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Shortcuts } from '../../ui/Shortcuts';
 import { Text } from '../../ui/Text';
-import { LineRow } from '../shared/lines/LineRow';
 import { MenuButton } from '../shared/MenuButton';
 import { NextSteps } from '../shared/NextSteps';
 import { DocumentDetails } from './DocumentDetails';
+import { DocumentLines } from './DocumentLines';
 import { DocumentBadge, DocumentRow, keyDate } from './DocumentRow';
 import { InvoiceEntries } from './InvoiceEntries';
-import { Totals } from './Totals';
 import { useDocumentActions } from './useDocumentActions';
 
 export function DocumentScreen() {
@@ -35,7 +33,6 @@ function IssuedDocument({ document }: { document: DocumentView }) {
   const { format, today } = useBusiness();
   const { footer, jobPrompt, shortcuts, menu, pending } = useDocumentActions(document);
   const { customerId, leadId, addressee, balanceCents, totalCents } = document;
-  const settled = rowsBelowTotal(document);
   const name = documentName(document);
 
   return (
@@ -82,33 +79,8 @@ function IssuedDocument({ document }: { document: DocumentView }) {
         ))}
       </Rows>
       <InvoiceEntries invoice={document} />
-      <Section title={document.receiptDetails ? 'Payment for' : 'Lines'}>
-        <Rows>
-          {document.lines.map((line, index) =>
-            document.receiptDetails ? (
-              <Row key={index} title={line.description} value={format.money(line.unitCents)} />
-            ) : (
-              <LineRow key={index} line={line} />
-            ),
-          )}
-        </Rows>
-        <Totals figures={document}>
-          {settled.map(({ label, cents }) => (
-            <Fact key={label} label={label} value={format.money(cents)} />
-          ))}
-          {settled.length > 0 && (
-            <Fact
-              strong
-              label={balanceCents < 0 ? 'Refund due' : 'Balance'}
-              value={format.money(Math.abs(balanceCents))}
-            />
-          )}
-          {document.type === 'quote' && document.stagedCents > 0 && (
-            <Fact label="Billed in stages" value={format.money(document.stagedCents)} />
-          )}
-        </Totals>
-      </Section>
-      {document.related.length > 0 && (
+      <DocumentLines document={document} />
+      {!document.receiptDetails && document.related.length > 0 && (
         <Section title="Related">
           <Rows>
             {document.related.map((other) => (

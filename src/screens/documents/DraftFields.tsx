@@ -10,6 +10,7 @@ import { Inline, Stack } from '../../ui/layout';
 import { FormDate, FormNumber, FormText } from '../shared/form/fields';
 import { More } from '../shared/form/FormScreen';
 import { LineEditor } from '../shared/lines/LineEditor';
+import { SiteField } from '../shared/SiteField';
 import { Addressing } from './Addressing';
 import { Totals } from './Totals';
 
@@ -53,7 +54,7 @@ export function DraftFields({ form, editing }: DraftProps) {
         {type === 'invoice' && (
           <FormDate form={form} name="supplyDate" label="Date of supply" none="Not shown" />
         )}
-        <FormText form={form} name="siteAddress" label="Site address" kind="address" />
+        <SiteField form={form} customerId={customerId} />
         <FormText
           form={form}
           name="orderReference"

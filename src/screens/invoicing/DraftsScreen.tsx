@@ -13,16 +13,20 @@ import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { DocumentRow } from '../documents/DocumentRow';
-import { useInvoiceRun } from './useInvoiceRun';
+import { useInvoiceRun, type TrackRun } from './useInvoiceRun';
 
 /** The drafts for finished jobs, to check and issue together. */
 export function DraftsScreen() {
+  const { track, working } = useInvoiceRun('Issuing');
+  return working ?? <Drafts track={track} />;
+}
+
+function Drafts({ track }: { track: TrackRun }) {
   const { customerId, through } = useLocalSearchParams<{ customerId?: string; through?: string }>();
   const router = useRouter();
   const format = useFormat();
   const dialog = useDialog();
   const { run } = useAction();
-  const { track, progress } = useInvoiceRun('Issuing');
   const batch = useRead(readRunInvoices, {
     customerIds: customerId ? [customerId] : undefined,
     through,
@@ -41,12 +45,10 @@ export function DraftsScreen() {
 
   return (
     <Screen
-      title="Invoices for jobs"
+      title="Draft invoices"
       subtitle={ready.length ? `${counted(ready.length, 'draft')} · ${total}` : undefined}
       scroll={false}
-      footer={
-        progress ?? (ready.length > 0 && <Button kind="main" label={label} onPress={issueAll} />)
-      }
+      footer={ready.length > 0 && <Button kind="main" label={label} onPress={issueAll} />}
     >
       <Toolbar>
         {batch?.undrafted ? (

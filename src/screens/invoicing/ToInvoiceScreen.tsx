@@ -1,6 +1,5 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState } from 'react';
 import { shiftDate, startOf, type CalendarDate } from '../../core/base/calendar';
 import { counted } from '../../core/base/format';
 import { draftAllInvoices } from '../../core/billing/invoice-runs';
@@ -14,14 +13,18 @@ import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { UnbilledRow } from './UnbilledRow';
-import { useInvoiceRun } from './useInvoiceRun';
+import { useInvoiceRun, type TrackRun } from './useInvoiceRun';
 
 export function ToInvoiceScreen() {
+  const { track, working } = useInvoiceRun('Drafting');
+  return working ?? <CustomersToInvoice track={track} />;
+}
+
+function CustomersToInvoice({ track }: { track: TrackRun }) {
+  const { through } = useLocalSearchParams<{ through?: CalendarDate }>();
   const router = useRouter();
   const { format, today } = useBusiness();
   const { run } = useAction();
-  const { track, progress } = useInvoiceRun('Drafting');
-  const [through, setThrough] = useState<CalendarDate>();
   const customers = usePages(listCustomersToInvoice, { through });
   const count = useRead(countToInvoice, { through });
   const lastMonthEnd = shiftDate(startOf('month', today), { days: -1 });
@@ -42,10 +45,7 @@ export function ToInvoiceScreen() {
           : undefined
       }
       scroll={false}
-      footer={
-        progress ??
-        (Boolean(count?.jobs) && <Button kind="main" label={label} onPress={draftAll} />)
-      }
+      footer={Boolean(count?.jobs) && <Button kind="main" label={label} onPress={draftAll} />}
     >
       <Toolbar>
         <Filter
@@ -55,7 +55,7 @@ export function ToInvoiceScreen() {
             { value: lastMonthEnd, label: `Up to ${format.date(lastMonthEnd)}` },
           ]}
           value={through}
-          onChange={setThrough}
+          onChange={(chosen) => router.setParams({ through: chosen })}
         />
       </Toolbar>
       <List

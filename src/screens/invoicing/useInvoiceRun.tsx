@@ -4,8 +4,14 @@ import type { Store } from '../../core/db/store';
 import { useStore } from '../../hooks/app';
 import { useDialog } from '../../ui/Dialog';
 import { Progress } from '../../ui/Progress';
+import { Screen } from '../../ui/Screen';
 
-/** Runs a batch with a progress bar, and afterwards says what was left out and why. */
+export type TrackRun = ReturnType<typeof useInvoiceRun>['track'];
+
+/**
+ * Runs a batch, and afterwards says what was left out and why. `working` takes the screen's place
+ * meanwhile, since a list left in view would be read again after every invoice.
+ */
 export function useInvoiceRun(doing: string) {
   const store = useStore();
   const dialog = useDialog();
@@ -17,11 +23,13 @@ export function useInvoiceRun(doing: string) {
       await dialog.tell({ title: `${problems.length} left out`, message: problems.join('\n\n') });
   }
 
-  const progress = step && (
-    <Progress
-      label={`${doing} ${step.done + 1} of ${step.total}`}
-      fraction={step.done / step.total}
-    />
+  const working = step && (
+    <Screen title={`${doing} invoices`} place="first">
+      <Progress
+        label={`${doing} ${step.done + 1} of ${step.total}`}
+        fraction={step.done / step.total}
+      />
+    </Screen>
   );
-  return { track, progress };
+  return { track, working };
 }

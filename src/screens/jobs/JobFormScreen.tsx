@@ -12,7 +12,7 @@ import { CustomerField } from '../shared/CustomerField';
 import { FormChoice, FormText, useField } from '../shared/form/fields';
 import { FormScreen, More } from '../shared/form/FormScreen';
 import { LineEditor } from '../shared/lines/LineEditor';
-import { SiteField } from './SiteField';
+import { SiteField } from '../shared/SiteField';
 import { RepeatFields, WhenFields } from './WhenFields';
 
 export function JobFormScreen() {

@@ -17,7 +17,7 @@ export function LeadsScreen() {
       place="tab"
       title="Leads"
       scroll={false}
-      actions={<RecordToolsButton />}
+      actions={<RecordToolsButton kind="lead" />}
       footer={<AddButton what="lead" path="/lead/edit" />}
     >
       <Toolbar>

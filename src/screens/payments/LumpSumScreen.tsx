@@ -4,6 +4,7 @@ import { counted } from '../../core/base/format';
 import { readAccount, type Account } from '../../core/billing/payment-forms';
 import { recordLumpSum, spreadOldestFirst } from '../../core/billing/payments';
 import { documentName } from '../../core/billing/wording';
+import type { PaymentMethod } from '../../core/db/tables/billing';
 import { useBusiness, useStore } from '../../hooks/app';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
@@ -30,14 +31,20 @@ function LumpSumForm({ account }: { account: Account }) {
   const [id] = useState(useStore().newId);
   const [limit, setLimit] = useState(INVOICES_AT_FIRST);
   const { format, today } = useBusiness();
+  // What was entered on one invoice's form comes along.
+  const entered = useLocalSearchParams<{
+    method?: PaymentMethod;
+    date?: string;
+    reference?: string;
+  }>();
   const form = useForm({
     initial: {
       id,
       customerId: customer.id,
       amountCents: owedCents,
-      date: today,
-      method,
-      reference: '',
+      date: entered.date ?? today,
+      method: entered.method ?? method,
+      reference: entered.reference ?? '',
       allocations: spreadOldestFirst(owedCents, invoices),
     },
     save: (store, payment) => store.write(recordLumpSum, payment),

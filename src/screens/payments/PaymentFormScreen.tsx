@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import Files from 'lucide-react-native/icons/files';
 import { useState } from 'react';
 import { readPayable, type Payable } from '../../core/billing/payment-forms';
 import { recordPayment } from '../../core/billing/payments';
@@ -6,6 +7,8 @@ import { documentName } from '../../core/billing/wording';
 import { useBusiness, useStore } from '../../hooks/app';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
+import { Rows } from '../../ui/Card';
+import { Row } from '../../ui/Row';
 import { FormNumber } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
 import { PaidFields } from './PaidFields';
@@ -16,7 +19,8 @@ export function PaymentFormScreen() {
   return payable && <PaymentForm {...payable} />;
 }
 
-function PaymentForm({ invoice, amountCents, method }: Payable) {
+function PaymentForm({ invoice, amountCents, otherOwedCents, method }: Payable) {
+  const router = useRouter();
   const { format, today } = useBusiness();
   const [id] = useState(useStore().newId);
   const form = useForm({
@@ -24,6 +28,15 @@ function PaymentForm({ invoice, amountCents, method }: Payable) {
     save: (store, payment) => store.write(recordPayment, payment),
     onSaved: useAfterPayment(),
   });
+  function paySeveral() {
+    const { method, date, reference } = form.getValues();
+    form.liftGuard();
+    router.replace({
+      pathname: '/payment/lump-sum',
+      params: { customerId: invoice.customerId, method, date, reference },
+    });
+  }
+
   return (
     <FormScreen
       form={form}
@@ -38,6 +51,17 @@ function PaymentForm({ invoice, amountCents, method }: Payable) {
         hint={`${format.money(amountCents)} is left to pay.`}
       />
       <PaidFields form={form} />
+      <Rows>
+        {otherOwedCents > 0 && (
+          <Row
+            icon={Files}
+            ink="accent"
+            title="Pay several invoices"
+            detail={`They owe another ${format.money(otherOwedCents)}`}
+            onPress={paySeveral}
+          />
+        )}
+      </Rows>
     </FormScreen>
   );
 }

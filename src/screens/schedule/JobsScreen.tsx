@@ -12,6 +12,7 @@ import { Filter, optionsFrom } from '../../ui/Choice';
 import { Stack } from '../../ui/layout';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { RecordToolsButton } from '../records/record-tools';
 import { DayJobs } from './DayJobs';
 import { JobGroups } from './JobGroups';
 import { ScheduleCalendar } from './ScheduleCalendar';
@@ -48,7 +49,10 @@ export function JobsScreen() {
         isSearching ? (
           <IconButton label="Close search" icon={X} onPress={() => setSearch(undefined)} />
         ) : (
-          <IconButton label="Find a job" icon={Search} onPress={() => setSearch('')} />
+          <>
+            <IconButton label="Find a job" icon={Search} onPress={() => setSearch('')} />
+            <RecordToolsButton kind="job" />
+          </>
         )
       }
       footer={<Button kind="main" icon={Plus} label="Add job" onPress={add} />}
