@@ -7,6 +7,7 @@ import {
   type Printable,
   type Printer,
 } from '../core/base/services/printer';
+import { takingTurns } from '../core/base/turns';
 import { newFileAt } from './files';
 
 const RENDER_TIMEOUT_MS = 60_000;
@@ -29,14 +30,9 @@ function renderNow({ html, paper }: Printable): Promise<string> {
   });
 }
 
-let lastRender: Promise<unknown> = Promise.resolve();
-
-/** Two renders at once can hang, so they take turns. */
-function render(printable: Printable): Promise<string> {
-  const uri = lastRender.then(() => renderNow(printable));
-  lastRender = uri.catch(() => undefined);
-  return uri;
-}
+// Two renders at once can hang.
+const inTurn = takingTurns();
+const render = (printable: Printable) => inTurn(() => renderNow(printable));
 
 const isCancellation = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';

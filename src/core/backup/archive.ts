@@ -8,8 +8,8 @@ import {
   MANIFEST_NAME,
   parseManifest,
   PROBLEMS,
-  type Entry,
   type Manifest,
+  type ManifestEntry,
 } from './manifest';
 
 const MAX_MANIFEST_BYTES = 50e6;
@@ -52,8 +52,8 @@ export async function readManifest(
 }
 
 /** Runs of entries, small enough that trying out a backup needs little room. */
-export function inBatches(entries: Entry[]): Entry[][] {
-  const batches: Entry[][] = [];
+export function inBatches(entries: ManifestEntry[]): ManifestEntry[][] {
+  const batches: ManifestEntry[][] = [];
   let bytes = Infinity;
   for (const entry of entries) {
     if (bytes + entry.size > BATCH_BYTES) {

@@ -25,7 +25,13 @@ export async function rotateSnapshots(device: Device): Promise<void> {
   const expired = snapshots
     .slice(1)
     .filter(({ takenAt }) => device.now().getTime() - Date.parse(takenAt) > LIFETIME_MS);
-  for (const { path } of [...surplus, ...expired]) await device.files.remove(path);
+  // The last snapshot before a database was set aside may be the only sound copy of that book.
+  const spared = (await listSetAside(device.files)).map(({ at }) =>
+    snapshots.find(({ takenAt }) => takenAt <= at),
+  );
+  for (const snapshot of [...surplus, ...expired]) {
+    if (!spared.includes(snapshot)) await device.files.remove(snapshot.path);
+  }
 }
 
 /** Removes those of these stored files that neither the database nor any snapshot refers to. */

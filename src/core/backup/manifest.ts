@@ -32,7 +32,7 @@ const manifestSchema = headSchema.shape({
 });
 
 export type Manifest = InferType<typeof manifestSchema>;
-export type Entry = Manifest['entries'][number];
+export type ManifestEntry = Manifest['entries'][number];
 
 function parseJson(text: string): unknown {
   try {

@@ -9,7 +9,7 @@ import { migrate, MIGRATIONS, readVersion } from '../db/migrate';
 import type { Db } from '../db/schema';
 import type { Snapshot } from '../db/snapshots';
 import { extractChecked, readManifest, sizeOf } from './archive';
-import { DATABASE_NAME, PROBLEMS, type Entry } from './manifest';
+import { DATABASE_NAME, PROBLEMS, type ManifestEntry } from './manifest';
 import { requireSpace } from './space';
 import { storedPath } from './stored-paths';
 import { readContents, type BookSummary } from './summary';
@@ -21,7 +21,7 @@ export interface Staged {
   madeAt: Timestamp;
   summary: BookSummary;
   /** The stored files that wait in the folder. */
-  files: Entry[];
+  files: ManifestEntry[];
   missingFiles: number;
 }
 

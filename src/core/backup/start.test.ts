@@ -14,6 +14,7 @@ import { MIGRATIONS, readVersion } from '../db/migrate';
 import { listSetAside, listSnapshots, takeSnapshot } from '../db/snapshots';
 import { openStore } from '../db/store';
 import { readNumbering } from '../settings/numbering';
+import { saveProfile } from '../settings/profile';
 import { restore } from './restore';
 import { stageSnapshot } from './staging';
 import { startBook } from './start';
@@ -140,4 +141,18 @@ test('takes a snapshot before migrating, and leaves a newer database where it is
 
   await expect(start(1)).rejects.toThrow('newer version');
   expect(await listSetAside(device.files)).toEqual([]);
+});
+
+test('starting afresh after damage never rotates away the old book’s last snapshot', async () => {
+  const { device, start, damage } = await usedPhone();
+  const before = await contentsOf(device, await start(0));
+  await damage(0, 200);
+  await (await start(1)).write(saveProfile, { name: 'Second Start' });
+  for (const day of [2, 3, 4, 5, 6, 7, 8, 9]) await start(day);
+
+  const store = await start(400);
+  const [, oldest, ...others] = await listSnapshots(device.files);
+  expect(others).toEqual([]);
+  await restore(device, store, await stageSnapshot(device, oldest));
+  expect(await contentsOf(device, store)).toEqual(before);
 });

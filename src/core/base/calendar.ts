@@ -7,11 +7,16 @@ export type WallTime = string;
 /** An audit stamp in UTC, as `Date.toISOString` writes it. */
 export type Timestamp = string;
 
-const twoDigits = (part: number) => String(part).padStart(2, '0');
+export const twoDigits = (part: number | string) => String(part).padStart(2, '0');
 
 /** The date on the device's wall calendar at that moment. */
 export function localDate(moment: Date): CalendarDate {
   return `${moment.getFullYear()}-${twoDigits(moment.getMonth() + 1)}-${twoDigits(moment.getDate())}`;
+}
+
+/** The time on the device's wall clock at that moment. */
+export function localTime(moment: Date): WallTime {
+  return `${twoDigits(moment.getHours())}:${twoDigits(moment.getMinutes())}`;
 }
 
 // Arithmetic runs in UTC, where no day is short or long. Naming a locale saves a slow Intl look-up.

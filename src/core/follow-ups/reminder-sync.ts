@@ -1,6 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
+import { localTime } from '../base/calendar';
 import type { Device } from '../base/device';
 import type { Reminder } from '../base/services/reminders';
+import { takingTurns } from '../base/turns';
 import type { Reader, Store } from '../db/store';
 import { followUpSubject, openFollowUps } from './follow-up-list';
 import { dueMoment } from './times';
@@ -9,9 +11,8 @@ import { dueMoment } from './times';
 const MAX_REMINDERS = 60;
 
 export async function readReminders(r: Reader, now: Date): Promise<Reminder[]> {
-  const wallTime = now.toTimeString().slice(0, 5);
   const followUps = await openFollowUps(r)
-    .where(sql<SqlBool>`(dueOn, dueTime) > (${r.today}, ${wallTime})`)
+    .where(sql<SqlBool>`(dueOn, dueTime) > (${r.today}, ${localTime(now)})`)
     .orderBy('dueOn')
     .orderBy('dueTime')
     .orderBy('followUps.id')
@@ -32,7 +33,7 @@ export async function readReminders(r: Reader, now: Date): Promise<Reminder[]> {
  */
 export function createReminderSync(store: Store, { reminders, now }: Device) {
   let scheduled: string | null = null;
-  let turn = Promise.resolve();
+  const inTurn = takingTurns();
 
   async function reconcile() {
     const wanted = await store.read(readReminders, now());
@@ -44,7 +45,7 @@ export function createReminderSync(store: Store, { reminders, now }: Device) {
     scheduled = state;
   }
 
-  return () => (turn = turn.then(reconcile, reconcile));
+  return () => inTurn(reconcile);
 }
 
 /** Asks for notifications once a follow-up has made the reason plain, and not after a refusal. */

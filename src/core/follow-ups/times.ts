@@ -1,4 +1,10 @@
-import { localDate, shiftDate, type CalendarDate, type WallTime } from '../base/calendar';
+import {
+  localDate,
+  shiftDate,
+  twoDigits,
+  type CalendarDate,
+  type WallTime,
+} from '../base/calendar';
 
 export interface Due {
   dueOn: CalendarDate;
@@ -20,7 +26,7 @@ export const inTheMorning = (now: Date, days: number): Due => ({
 /** The one-tap times for setting or snoozing. Late in the evening there is no "later today". */
 export function quickTimes(now: Date): { label: string; due: Due }[] {
   const hour = now.getHours() + HOURS_LATER;
-  const later = { dueOn: localDate(now), dueTime: `${String(hour).padStart(2, '0')}:00` };
+  const later = { dueOn: localDate(now), dueTime: `${twoDigits(hour)}:00` };
   return [
     ...(hour <= LATEST_HOUR ? [{ label: 'Later today', due: later }] : []),
     { label: 'Tomorrow', due: inTheMorning(now, 1) },

@@ -69,7 +69,7 @@ export const SIGNATURE = {
   Signed: "signature ->> 'signedAt'",
 };
 
-export const tagsOf = (owner: string) => `(select group_concat(label, char(10) order by labelKey)
+export const tagList = (owner: string) => `(select group_concat(label, char(10) order by labelKey)
   from tagLinks join tags on tags.id = tagId where ${owner} = t.id)`;
 
 export const LINE = {

@@ -1,7 +1,9 @@
 import {
   isCalendarDate,
   localDate,
+  localTime,
   shiftDate,
+  twoDigits,
   type CalendarDate,
   type WallTime,
 } from '../../base/calendar';
@@ -29,11 +31,9 @@ const ZONED = /^\d{4}-\d\d-\d\dT(?!00:00)[\d:.]+(?:Z|[+-]\d\d:\d\d)$/;
 const DAY_AND_MONTH = /^(?:[a-z]+\.?,? )?(\d\d?) ?[./-] ?(\d\d?) ?[./-] ?(?:\d{4}|\d\d)\b/i;
 const SPREADSHEET_EPOCH = '1899-12-30';
 
-const twoDigits = (part: string | number) => String(part).padStart(2, '0');
-
 /** `9:30`, `2pm`, `14.30` or `14h30`, alone or after a date. */
 export function parseTime(text: string): WallTime | null {
-  if (ZONED.test(text)) return new Date(text).toTimeString().slice(0, 5);
+  if (ZONED.test(text)) return localTime(new Date(text));
   const match = CLOCK.exec(text.replace(/^(\d\d?)[.h]?(\d\d)$/, '$1:$2'));
   if (!match) return null;
   const [hours = '', minutes = '00', half] = match[1] ? match.slice(1, 4) : match.slice(4);

@@ -11,21 +11,25 @@ import { updateJob } from '../../jobs/job-rows';
 import { insertJobs, jobSchema } from '../../jobs/jobs';
 import { JOB_STATUS_LABELS } from '../../jobs/status';
 import { singleLine } from '../../pricing/lines';
+import { computeTotals } from '../../pricing/totals';
 import { fold } from '../../search/words';
 import { addressReader } from './addresses';
 import { PERSON_ROLES } from './contacts';
-import { lines, provenanceOf } from './fields';
+import { lines, provenanceOf, type Fields } from './fields';
 import { checked, type Importer } from './importer';
 import { saveTags, tagsOf } from './labels';
 import { personReader } from './people';
 import { includesTaxByHeading } from './prices';
 import { scheduleOf } from './schedules';
+import type { Row } from './table';
+
+const STILL_TO_INVOICE = /invoicing|(?:to|tobe|not|notyet|un|awaiting|needs)(?:invoice|bill)/;
 
 const STATUSES: Record<JobStatus, RegExp> = {
   Cancelled: /cancel|unsuccessful|lost|declined/,
   Enquiry: /[ei]nquiry|request|unscheduled|^new|^lead/,
   InProgress: /progress|^started|underway|ongoing/,
-  Completed: /^complete|^done|^finished|^closed|^invoiced|^paid|invoicing/,
+  Completed: /^complete|^done|^finished|^closed|^invoiced|^paid/,
   Quoted: /quot|estimate/,
   Scheduled: /scheduled|booked|upcoming|planned|confirmed/,
 };
@@ -36,12 +40,26 @@ interface JobDraft extends Provenance {
   job: InferType<typeof ownFields>;
   customer: ValidCustomer;
   tags: string[];
+  billed: boolean;
+  noCharge: boolean;
 }
 
 type Visit = Pick<JobDraft['job'], 'title' | 'scheduledOn' | 'scheduledTime' | 'siteAddress'>;
 
 const visitKey = (who: string, { title, scheduledOn, scheduledTime, siteAddress }: Visit) =>
   fold([who, title, scheduledOn, scheduledTime, siteAddress].join('\n'));
+
+/** Finished work from another system was invoiced there, unless the file says otherwise. */
+function progressOf(fields: Fields, row: Row) {
+  const awaitsInvoice = fields.oneOf(row, 'status', { Completed: STILL_TO_INVOICE });
+  const status = fields.oneOf(row, 'status', STATUSES) ?? awaitsInvoice;
+  const invoiced = fields.own(row, 'Invoiced');
+  return {
+    status,
+    billed: invoiced ? invoiced === 'Yes' : status === 'Completed' && !awaitsInvoice,
+    noCharge: fields.own(row, 'No charge') === 'Yes',
+  };
+}
 
 /** The saved customer that each job belongs to, by the rules of the duplicate check. */
 async function findCustomers(r: Reader, drafts: JobDraft[]) {
@@ -81,20 +99,25 @@ export const jobs: Importer<JobDraft> = {
     'archived',
   ],
 
-  reader(fields, { profile }) {
+  reader(fields, { profile, rates }) {
     const personOf = personReader(fields);
     const siteOf = addressReader(fields, 'site');
     const billingOf = addressReader(fields, 'billing');
-    const pricesIncludeTax = includesTaxByHeading(fields);
+    const pricesIncludeTax = includesTaxByHeading(fields) ?? profile.pricesIncludeTax;
     return (row) => {
       const { spare, ...person } = personOf(row);
       if (!person.name) refuse('A job needs a customer’s name.');
       const description = fields.value(row, 'description', '\n');
       const title = fields.text(row, 'title') || description.replace(/\n.*/s, '').slice(0, 80);
       if (!title) refuse('A job needs a title or a description.');
-      const status = fields.oneOf(row, 'status', STATUSES);
+      const { status, ...billing } = progressOf(fields, row);
       const unknownStatus = !status && fields.value(row, 'status');
       const price = fields.amount(row);
+      const priced = {
+        lines: price ? [singleLine(title, price, profile.defaultTaxRateId)] : [],
+        pricesIncludeTax,
+      };
+      if (price && price > 0) computeTotals(priced, rates);
       const names = [person.name, person.company];
       return {
         job: checked(ownFields, {
@@ -107,8 +130,7 @@ export const jobs: Importer<JobDraft> = {
             fields.value(row, 'notes', '\n'),
             unknownStatus && `Status: ${unknownStatus}`,
           ),
-          lines: price ? [singleLine(title, price, profile.defaultTaxRateId)] : [],
-          pricesIncludeTax,
+          ...priced,
         }),
         customer: checked(customerSchema, {
           ...person,
@@ -116,6 +138,7 @@ export const jobs: Importer<JobDraft> = {
           notes: spare,
         }),
         tags: tagsOf(fields, row),
+        ...billing,
         ...provenanceOf(fields, row),
       };
     };
@@ -157,12 +180,11 @@ export const jobs: Importer<JobDraft> = {
 
   async save(w, drafts) {
     const customerIds = await ensureCustomers(w, drafts);
-    const rows = drafts.map(({ job }, index) => ({
+    const rows = drafts.map(({ job, billed }, index) => ({
       ...job,
       id: w.newId(),
       customerId: found(customerIds[index], 'customer'),
-      // Finished work from another system was invoiced there.
-      billed: job.status === 'Completed',
+      billed,
     }));
     await insertJobs(w, rows);
     await saveTags(
@@ -172,9 +194,13 @@ export const jobs: Importer<JobDraft> = {
       drafts,
     );
     for (const [index, { id }] of rows.entries()) {
-      const { archived = false, createdAt } = drafts[index] ?? {};
-      if (!archived && !createdAt) continue;
-      await updateJob(w, id, { archived: toFlag(archived), createdAt: createdAt ?? w.now });
+      const { archived = false, noCharge = false, createdAt } = drafts[index] ?? {};
+      if (!archived && !noCharge && !createdAt) continue;
+      await updateJob(w, id, {
+        archived: toFlag(archived),
+        noCharge: toFlag(noCharge),
+        createdAt: createdAt ?? w.now,
+      });
     }
   },
 };

@@ -17,7 +17,7 @@ export interface Choices extends Partial<Conventions> {
   mapping?: Mapping;
 }
 
-export interface Entry<Draft> {
+export interface PlannedRow<Draft> {
   row: number;
   draft: Draft;
   /** Which record or earlier row it repeats. */
@@ -71,14 +71,14 @@ export async function planWith<Draft>(
         )
       : draftOf(row);
 
-  const entries: Entry<Draft>[] = [];
+  const entries: PlannedRow<Draft>[] = [];
   const skipped: { row: number; why: string }[] = [];
   const findRepeat = repeatFinder(table.unit);
   await inBatches(
     table.rows,
     (fraction) => onProgress('Checking the rows', fraction),
     async (rows) => {
-      const fresh: Entry<Draft>[] = [];
+      const fresh: PlannedRow<Draft>[] = [];
       for (const row of rows) {
         const draft = attempt(() => read(row));
         if (draft instanceof Refusal) skipped.push({ row: row.number, why: draft.message });
