@@ -16,8 +16,6 @@ const spanning = (from: CalendarDate, months: number): Period => ({
   to: shiftDate(from, { months, days: -1 }),
 });
 
-export type PeriodName = keyof ReturnType<typeof usualPeriods>;
-
 export function usualPeriods(today: CalendarDate) {
   const back = (unit: 'month' | 'quarter' | 'year', months: number) =>
     shiftDate(startOf(unit, today), { months: -months });

@@ -24,6 +24,7 @@ const SUMMARY = [
   'number',
   'issueDate',
   'dueDate',
+  'documents.siteAddress',
   'totalCents',
   'paidCents',
   'creditedCents',

@@ -52,7 +52,7 @@ export async function readDocument(r: Reader, id: string) {
   };
 }
 
-export function figureColumns(figures: Figures) {
+function figureColumns(figures: Figures) {
   const { subtotalCents, discountCents, taxCents, totalCents } = figures;
   const json = { byRate: toJson(figures.byRate), deductions: toJson(figures.deductions) };
   return { subtotalCents, discountCents, taxCents, totalCents, ...json };

@@ -77,17 +77,10 @@ export function issueAllInvoices(store: Store, drafts: DocumentSummary[], onProg
 export const isReadyToIssue = ({ status, totalCents }: DocumentSummary) =>
   status === 'Draft' && totalCents > 0;
 
-/** The drafts that bill these jobs, among the invoices that the run has already issued. */
-export async function readRunInvoices(
-  r: Reader,
-  filter: ToInvoiceFilter,
-  issuedIds: string[] = [],
-) {
+/** The drafts that bill these jobs, and how many of the jobs are on none. */
+export async function readRunInvoices(r: Reader, filter: ToInvoiceFilter) {
   const draftIds = jobsToInvoice(r, filter).select(DRAFT_ID.as('id'));
-  const invoices = await documentSummaries(r)
-    .where((eb) => eb('id', 'in', draftIds).or('id', 'in', issuedIds))
-    .orderBy('id')
-    .execute();
+  const invoices = await documentSummaries(r).where('id', 'in', draftIds).orderBy('id').execute();
   const { jobs, drafted } = await countToInvoice(r, filter);
   return { invoices, undrafted: jobs - drafted };
 }

@@ -14,11 +14,10 @@ interface Movement {
   reference: string | null;
   method: PaymentMethod | null;
   documentId: string | null;
+  siteAddress: string | null;
   /** Positive when it adds to what is owed. */
   cents: number;
 }
-
-export type Statement = Awaited<ReturnType<typeof readStatement>>;
 
 export function describeMovement({ kind, reference, method }: Movement): string {
   if (kind === 'invoice') return reference ? `Invoice ${reference}` : 'Balance brought forward';
@@ -36,15 +35,15 @@ export async function readStatement(r: Reader, customerId: string, period: Perio
   const { rows } = await sql<Movement & { balanceCents: number }>`
     select * from (
       select id, issueDate as date, type as kind, number as reference, null as method,
-        id as documentId, iif(type = 'invoice', totalCents, -totalCents) as cents
+        id as documentId, siteAddress, iif(type = 'invoice', totalCents, -totalCents) as cents
       from documents
       where customerId = ${customerId} and issueDate >= ${period.from}
         and +type in ('invoice', 'creditNote') and status not in ('Draft', 'Void')
       union all
-      select id, date, 'payment', reference, method, null, -amountCents
+      select id, date, 'payment', reference, method, null, null, -amountCents
       from payments where customerId = ${customerId} and date >= ${period.from}
       union all
-      select entry.id, date, entry.kind, number, method, invoiceId,
+      select entry.id, date, entry.kind, number, method, invoiceId, siteAddress,
         iif(entry.kind = 'writeOff', -amountCents, amountCents)
       from adjustments as entry cross join documents on documents.id = invoiceId
       where customerId = ${customerId} and date >= ${period.from}

@@ -5,7 +5,7 @@ import { setArchived } from '../records/archive';
 import { mergeContacts } from '../records/merge';
 import { describeMatch, duplicateKeys, matchingFields } from './duplicate-keys';
 import { listDuplicatePairs } from './duplicate-pairs';
-import { findDuplicates, findDuplicatesOfEach } from './duplicates';
+import { findDuplicates, findDuplicatesOfEach, findNewDuplicates } from './duplicates';
 import { saveLead } from './leads';
 
 test.each([
@@ -77,4 +77,13 @@ test('saved duplicates pair with the oldest, once each, across pages', async () 
   ]);
   expect(pairs.every(({ older }) => older.id === oldest)).toBe(true);
   expect(await book.read(listDuplicatePairs, ['email'])).toEqual([]);
+});
+
+test('an edit is warned only of matches on what it changed', async () => {
+  const book = await openBook();
+  await book.customer('Lee Sample', { email: 'lee@example.com' });
+  const before = { id: await book.customer('Lee Sample'), name: 'Lee Sample' };
+  const matches = (change) => book.read(findNewDuplicates, { ...before, ...change }, before);
+  expect(await matches({ phone: '555 0101' })).toEqual([]);
+  expect(await matches({ email: 'lee@example.com' })).toHaveLength(1);
 });

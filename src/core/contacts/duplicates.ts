@@ -63,6 +63,17 @@ export async function findDuplicates(r: Reader, contact: Comparable & { id?: str
   );
 }
 
+/** A match that was accepted once is not raised again at every later edit. */
+export async function findNewDuplicates(
+  r: Reader,
+  contact: Comparable & { id?: string },
+  before: Comparable = {},
+) {
+  const changed = MATCH_FIELDS.filter((field) => !contact.id || contact[field] !== before[field]);
+  const matches = await findDuplicates(r, contact);
+  return matches.filter(({ fields }) => fields.some((field) => changed.includes(field)));
+}
+
 export async function findDuplicatesOfSaved(r: Reader, id: string): Promise<Duplicate[]> {
   const [contact] = await selectCandidates(r, sql`id = ${id}`);
   return contact ? findDuplicates(r, contact) : [];

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../base/calendar';
 import { refuse } from '../base/refusal';
 import type { Reader, Writer } from '../db/store';
+import type { JobToEdit } from './job-form';
 import { isOpen, readJobHead, updateJob, type Appointment } from './job-rows';
 import { visitDate } from './recurrence';
 import { readDay } from './schedule';
@@ -12,6 +13,13 @@ export type MoveScope = 'thisVisit' | 'thisAndLater';
 
 export const isMoved = (from: Appointment, to: Partial<Appointment>) =>
   from.scheduledOn !== to.scheduledOn || from.scheduledTime !== to.scheduledTime;
+
+/** Whether an edit needs a `MoveScope`. A new pace starts from the new date either way. */
+export function movesInSeries(before: JobToEdit, after: JobToEdit): boolean {
+  const { freq, interval } = before.recurrence;
+  const keepsPace = freq === after.recurrence.freq && interval === after.recurrence.interval;
+  return freq !== null && keepsPace && after.scheduledOn !== null && isMoved(before, after);
+}
 
 /** Gives a job another date or time. An enquiry that gets its first date is Scheduled. */
 export async function moveVisit(

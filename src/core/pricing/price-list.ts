@@ -8,6 +8,7 @@ import type { Reader, Writer } from '../db/store';
 import { searched } from '../search/searched';
 import { addToIndex, reindex, removeFromIndex } from '../search/word-index';
 import { fold, termsOf, wordsOf } from '../search/words';
+import { readProfile } from '../settings/profile';
 import { currentRateId, readTaxRates } from '../settings/tax-rates';
 import { restatePrice, type Priced } from './totals';
 
@@ -22,7 +23,6 @@ export const priceItemSchema = object({
 });
 
 export type PriceItemInput = InferType<typeof priceItemSchema> & { id?: string };
-export type PriceSuggestion = Awaited<ReturnType<typeof suggestPrices>>[number];
 
 export async function savePriceItem(w: Writer, input: PriceItemInput): Promise<string> {
   const item = validate(priceItemSchema, input);
@@ -118,6 +118,12 @@ export async function readPriceItem(r: Reader, id: string): Promise<PriceItemInp
     .executeTakeFirst();
   const { description, unitCents, taxRateId, pricesIncludeTax } = found(row, 'item');
   return { id, description, unitCents, taxRateId, pricesIncludeTax: Boolean(pricesIncludeTax) };
+}
+
+export async function readPriceItemToEdit(r: Reader, id?: string): Promise<PriceItemInput> {
+  if (id) return readPriceItem(r, id);
+  const { defaultTaxRateId, pricesIncludeTax } = await readProfile(r);
+  return { description: '', unitCents: 0, taxRateId: defaultTaxRateId, pricesIncludeTax };
 }
 
 export async function listPriceItems(r: Reader, filter: { search?: string }, after?: object) {

@@ -1,11 +1,8 @@
 import type { InferType } from 'yup';
 import { found, refuse } from '../../base/refusal';
 import type { Provenance } from '../../contacts/contact-fields';
-import { customerSchema, insertCustomers, type ValidCustomer } from '../../contacts/customers';
-import { duplicateKeys } from '../../contacts/duplicate-keys';
-import { findDuplicatesOfEach } from '../../contacts/duplicates';
+import { customerSchema, type ValidCustomer } from '../../contacts/customers';
 import { toFlag } from '../../db/columns';
-import type { Reader, Writer } from '../../db/store';
 import type { JobStatus } from '../../db/tables/jobs';
 import { updateJob } from '../../jobs/job-rows';
 import { insertJobs, jobSchema } from '../../jobs/jobs';
@@ -17,6 +14,7 @@ import { addressReader } from './addresses';
 import { PERSON_ROLES } from './contacts';
 import { lines, provenanceOf, type Fields } from './fields';
 import { checked, type Importer } from './importer';
+import { ensureCustomers, findCustomers } from './job-customers';
 import { saveTags, tagsOf } from './labels';
 import { personReader } from './people';
 import { includesTaxByHeading } from './prices';
@@ -59,27 +57,6 @@ function progressOf(fields: Fields, row: Row) {
     billed: invoiced ? invoiced === 'Yes' : status === 'Completed' && !awaitsInvoice,
     noCharge: fields.own(row, 'No charge') === 'Yes',
   };
-}
-
-/** The saved customer that each job belongs to, by the rules of the duplicate check. */
-async function findCustomers(r: Reader, drafts: JobDraft[]) {
-  const matches = await findDuplicatesOfEach(
-    r,
-    drafts.map(({ customer }) => duplicateKeys(customer)),
-  );
-  return matches.map((each) => each.find((match) => match.customerId)?.customerId ?? undefined);
-}
-
-async function ensureCustomers(w: Writer, drafts: JobDraft[]) {
-  const known = await findCustomers(w, drafts);
-  const unknown = new Map<string | null, ValidCustomer>();
-  for (const { customer } of drafts.filter((_, index) => !known[index])) {
-    const { nameKey } = duplicateKeys(customer);
-    if (!unknown.has(nameKey)) unknown.set(nameKey, customer);
-  }
-  if (unknown.size === 0) return known;
-  await insertCustomers(w, [...unknown.values()]);
-  return findCustomers(w, drafts);
 }
 
 export const jobs: Importer<JobDraft> = {
