@@ -31,7 +31,9 @@ test('check 11: a deleted customer returns from a downloaded backup, and a snaps
   await app.sees('Dana Sample');
 
   await app.open('/settings/restore');
-  await app.tap(/Before a restore/, 'Replace and restore', 'Done', 'Customers');
+  await app.tap(/Before a restore/);
+  await app.sees('Restore this snapshot?');
+  await app.tap('Back', /Before a restore/, 'Replace and restore', 'Done', 'Customers');
   await app.sees('No customers yet');
 });
 

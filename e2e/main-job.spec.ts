@@ -44,6 +44,16 @@ test('the main job, from first launch to a receipt, survives a restart', async (
   await expect(page.frameLocator('iframe').getByAltText('Logo')).toBeVisible();
 });
 
+test('an address opened before onboarding leads to it, and then to Home', async ({ app }) => {
+  for (const path of ['/customers', '/settings/tax', '/customer/edit']) {
+    await app.open(path);
+    await app.sees('Your business');
+  }
+  await app.fill({ 'Business name': 'Sample Plumbing' });
+  await app.tap('Save and start');
+  await app.sees('Owed to you');
+});
+
 test('check 1: an empty install shows empty states and no sample data', async ({ app }) => {
   await onboard(app);
   await app.sees('$0.00', 'No unpaid invoices', 'No jobs today');

@@ -30,6 +30,16 @@ test('imports a Windows contact list and a job sheet, then exports them', async 
   await app.sees('5 customers imported');
 
   await app.tap('Import another file');
+  await app.pick(
+    /^Leads/,
+    csv(readFileSync('src/core/transfer/import/fixtures/android-vcard21.vcf')),
+  );
+  await app.control(/^Import \d leads$/).waitFor();
+  await app.tap('Back');
+  await app.pick(/^Prices/, csv('Item,Price\nGutter guard,12.50'));
+  await app.tap('Import 1 price', 'Import another file');
+  await app.pick(/^Campaigns/, csv('Name,Channel\nSpring flyers,Print'));
+  await app.tap('Import 1 campaign', 'Import another file');
   await app.pick(/^Jobs/, csv('Client,Wanted,Date\nBjörn Hallowmere,=Clear gutters,04/05/2027'));
   await app.tap('Day first', 'Columns', /^Wanted/, 'Title', 'Rows');
   await app.sees('Björn Hallowmere · May 4, 2027');

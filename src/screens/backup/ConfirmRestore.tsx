@@ -11,6 +11,7 @@ import { Section } from '../../ui/Card';
 import { Progress } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useStepBack } from '../shared/useStepBack';
 import { BookCard } from './BookCard';
 
 export interface Proposal {
@@ -28,6 +29,7 @@ export function ConfirmRestore({ staged, live, onRestored, onCancel }: ConfirmRe
   const format = useFormat();
   const { usedFeature } = useMonitoring();
   const { run, progress } = useLongAction();
+  useStepBack(progress === null, onCancel);
   const replaces = live !== 'damaged' && live.business !== null;
 
   const confirm = () =>

@@ -10,6 +10,7 @@ import { rateLabel } from '../../core/settings/tax-rates';
 import { useBusiness } from '../../hooks/app';
 import { STAY, useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
+import { ContactFields } from '../records/ContactFields';
 import { FromContactsButton } from '../records/FromContactsButton';
 import { useDuplicateWarning } from '../records/useDuplicateWarning';
 import { FormChoice, FormText } from '../shared/form/fields';
@@ -58,9 +59,7 @@ function CustomerForm({ initial }: { initial: CustomerInput }) {
       title={initial.id ? 'Edit customer' : 'New customer'}
       actions={<FromContactsButton form={form} addressField="billingAddress" />}
     >
-      <FormText form={form} name="name" label="Name" kind="name" autoFocus={!initial.id} />
-      <FormText form={form} name="phone" label="Phone" kind="phone" />
-      <FormText form={form} name="email" label="Email" kind="email" />
+      <ContactFields form={form} isNew={!initial.id} />
       <FormText form={form} name="billingAddress" label="Billing address" kind="address" />
       <More open={[initial.company, initial.taxId, initial.taxRateId, initial.notes].some(Boolean)}>
         <FormText form={form} name="company" label="Company" kind="name" />

@@ -1,5 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import Merge from 'lucide-react-native/icons/merge';
+import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { readCustomer } from '../../core/contacts/customers';
@@ -18,7 +17,6 @@ import { CustomerJobs } from '../jobs/CustomerJobs';
 import { CustomerAccount } from '../payments/CustomerAccount';
 import { CustomerPayments } from '../payments/CustomerPayments';
 import { useAccountOptions } from '../payments/useAccountOptions';
-import { mergePath } from '../records/record-routes';
 import { useRecordActions } from '../records/useRecordActions';
 import { ContactShortcuts } from '../shared/ContactShortcuts';
 import { EditButton } from '../shared/EditButton';
@@ -41,7 +39,6 @@ const TAB_OPTIONS = (Object.keys(TABS) as Tab[]).map((value) => ({ value, label:
 
 export function CustomerScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const router = useRouter();
   const dialog = useDialog();
   const newWork = useNewWorkOptions({ customerId: id });
   const accountOptions = useAccountOptions(id);
@@ -55,18 +52,10 @@ export function CustomerScreen() {
   const { name, company, phone, email, billingAddress, notes } = customer;
   const details = [phone, email, billingAddress].filter(Boolean).join('\n');
   const startNew = () => dialog.menu(`New for ${name}`, newWork);
-  const merge = () => router.push(mergePath({ kind: 'customer', id }));
   const actions = (
     <>
       <EditButton path={`/customer/edit?id=${id}`} />
-      <MenuButton
-        title={name}
-        options={[
-          ...accountOptions,
-          !customer.merged && { label: 'Merge duplicate', icon: Merge, onPress: merge },
-          ...options,
-        ]}
-      />
+      <MenuButton title={name} options={[...accountOptions, ...options]} />
     </>
   );
 

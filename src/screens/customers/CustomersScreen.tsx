@@ -12,7 +12,7 @@ import { Row } from '../../ui/Row';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { ArchivedFilter, TagFilter } from '../records/filters';
-import { RecordToolsButton } from '../records/record-tools';
+import { RecordToolsButton } from '../records/RecordToolsButton';
 import { useFilter } from '../records/useFilter';
 import { AddButton } from '../shared/AddButton';
 

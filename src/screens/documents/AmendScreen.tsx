@@ -4,8 +4,8 @@ import { amendDocument } from '../../core/billing/issuing';
 import { documentName } from '../../core/billing/wording';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
-import { FormDate, FormText } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
+import { AmendableFields } from './AmendableFields';
 
 export function AmendScreen() {
   const document = useRead(readDocumentHead, useLocalSearchParams<{ id: string }>().id);
@@ -20,20 +20,7 @@ function AmendForm({ document }: { document: DocumentHead }) {
   });
   return (
     <FormScreen form={form} title={documentName(document)}>
-      {dueDate ? (
-        <FormDate
-          form={form}
-          name="dueDate"
-          label={type === 'quote' ? 'Valid until' : 'Due date'}
-        />
-      ) : null}
-      <FormText
-        form={form}
-        name="notes"
-        label="Notes"
-        kind="paragraph"
-        hint="Your customer sees these."
-      />
+      <AmendableFields form={form} type={type} />
     </FormScreen>
   );
 }

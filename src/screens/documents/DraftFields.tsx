@@ -12,6 +12,7 @@ import { More } from '../shared/form/FormScreen';
 import { LineEditor } from '../shared/lines/LineEditor';
 import { SiteField } from '../shared/SiteField';
 import { Addressing } from './Addressing';
+import { AmendableFields } from './AmendableFields';
 import { Totals } from './Totals';
 
 interface DraftProps {
@@ -36,18 +37,10 @@ export function DraftFields({ form, editing }: DraftProps) {
       <More label="Add a discount" open={discount.value > 0}>
         <DiscountField form={form} />
       </More>
-      <FormDate
+      <AmendableFields
         form={form}
-        name="dueDate"
-        label={type === 'quote' ? 'Valid until' : 'Due date'}
+        type={type}
         none={`Usual terms: ${format.date(usual.dueDate)}`}
-      />
-      <FormText
-        form={form}
-        name="notes"
-        label="Notes"
-        kind="paragraph"
-        hint="Your customer sees these."
       />
       <More>
         <FormDate form={form} name="issueDate" label="Date" none="Day of issue" />

@@ -8,10 +8,12 @@ import { useDialog } from '../../ui/Dialog';
 import { Screen } from '../../ui/Screen';
 import { BackupPrompt } from '../backup/BackupPrompt';
 import { DueFollowUps } from '../follow-ups/DueFollowUps';
+import { ToInvoiceSection } from '../invoicing/ToInvoiceSection';
 import { RECORD_KINDS } from '../records/record-routes';
+import { DayJobs } from '../schedule/DayJobs';
 import { useNewWorkOptions } from '../shared/useNewWorkOptions';
+import { OtherDaysJobs } from './OtherDaysJobs';
 import { OwedCard } from './OwedCard';
-import { TodaysJobs } from './TodaysJobs';
 
 export function HomeScreen() {
   const { profile, format, today } = useBusiness();
@@ -40,8 +42,11 @@ export function HomeScreen() {
       footer={<Button kind="main" icon={Plus} label="New" onPress={quickAdd} />}
     >
       <OwedCard />
-      <TodaysJobs />
+      <DayJobs day={today} title="Today’s jobs" empty="No jobs today" />
+      <OtherDaysJobs show="InProgress" />
       <DueFollowUps />
+      <OtherDaysJobs show="Late" />
+      <ToInvoiceSection />
       <BackupPrompt />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useFormat } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
 import { Rows } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Inline, Stack } from '../../ui/layout';
+import { Inline } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -27,18 +27,16 @@ export function OwedCard() {
         onPress={() => router.navigate('/money?type=invoice&show=Owed')}
         style={{ padding: space.lg }}
       >
-        <Inline>
-          <Stack gap="none" fill>
-            <Text variant="label" ink="muted">
-              Owed to you
-            </Text>
-            <Text variant="figure">{format.money(owed.cents)}</Text>
-            <Text variant="caption">
-              {owed.count ? counted(owed.count, 'unpaid invoice') : 'No unpaid invoices'}
-            </Text>
-          </Stack>
+        <Inline spread>
+          <Text variant="label" ink="muted">
+            Owed to you
+          </Text>
           <Icon glyph={ChevronRight} ink="muted" size={20} />
         </Inline>
+        <Text variant="figure">{format.money(owed.cents)}</Text>
+        <Text variant="caption">
+          {owed.count ? counted(owed.count, 'unpaid invoice') : 'No unpaid invoices'}
+        </Text>
       </Touchable>
       {owed.overdueCount > 0 && (
         <Row

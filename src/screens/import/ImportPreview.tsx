@@ -11,6 +11,7 @@ import { Segments } from '../../ui/Choice';
 import { Progress } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
 import { Toggle } from '../../ui/Toggle';
+import { useStepBack } from '../shared/useStepBack';
 import { ColumnMapping } from './ColumnMapping';
 import { Doubts } from './Doubts';
 import { Imported } from './Imported';
@@ -35,6 +36,7 @@ export function ImportPreview({ incoming, onChange }: ImportPreviewProps) {
   const [view, setView] = useState('rows');
   const [withDuplicates, setWithDuplicates] = useState(false);
   const [saved, setSaved] = useState<number>();
+  useStepBack(progress === null && saved === undefined, () => onChange(undefined));
   if (saved !== undefined) {
     return (
       <Imported

@@ -1,6 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ImportKind } from '../../core/transfer/import/kinds';
@@ -9,7 +9,7 @@ import type { Table } from '../../core/transfer/import/table';
 
 export const KINDS = {
   customer: { title: 'Customers', icon: Users, detail: 'CSV or vCard', href: '/customers' },
-  lead: { title: 'Leads', icon: UserPlus, detail: 'CSV or vCard', href: '/leads' },
+  lead: { title: 'Leads', icon: Sprout, detail: 'CSV or vCard', href: '/leads' },
   job: { title: 'Jobs', icon: Wrench, detail: 'CSV with a customer on each row', href: '/jobs' },
   price: {
     title: 'Prices',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { OnProgress } from '../../core/billing/invoice-runs';
 import type { Store } from '../../core/db/store';
 import { useStore } from '../../hooks/app';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useDialog } from '../../ui/Dialog';
 import { Progress } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
@@ -17,8 +18,11 @@ export function useInvoiceRun(doing: string) {
   const dialog = useDialog();
   const [step, setStep] = useState<Parameters<OnProgress>[0]>();
 
+  const liftGuard = useLeaveGuard(step !== undefined, async () => false);
+
   async function track(batch: (store: Store, onProgress: OnProgress) => Promise<string[]>) {
     const problems = await batch(store, setStep).finally(() => setStep(undefined));
+    liftGuard();
     if (problems.length)
       await dialog.tell({ title: `${problems.length} left out`, message: problems.join('\n\n') });
   }

@@ -6,6 +6,7 @@ import { STAY, useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { FieldFrame } from '../../ui/Field';
 import { CampaignField } from '../campaigns/CampaignField';
+import { ContactFields } from '../records/ContactFields';
 import { FromContactsButton } from '../records/FromContactsButton';
 import { useDuplicateWarning } from '../records/useDuplicateWarning';
 import { FormChoice, FormNumber, FormText, useField } from '../shared/form/fields';
@@ -59,9 +60,7 @@ function LeadForm({ initial, isLocked }: { initial: LeadInput; isLocked?: boolea
       title={initial.id ? 'Edit lead' : 'New lead'}
       actions={<FromContactsButton form={form} addressField="address" />}
     >
-      <FormText form={form} name="name" label="Name" kind="name" autoFocus={!initial.id} />
-      <FormText form={form} name="phone" label="Phone" kind="phone" />
-      <FormText form={form} name="email" label="Email" kind="email" />
+      <ContactFields form={form} isNew={!initial.id} />
       <FormText form={form} name="notes" label="What they need" kind="paragraph" />
       <FormNumber form={form} name="estValueCents" label="Estimated value" unit="money" empty={0} />
       <More open={Boolean(initial.id ?? initial.campaignId)}>

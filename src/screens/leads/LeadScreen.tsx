@@ -1,6 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import Merge from 'lucide-react-native/icons/merge';
 import Milestone from 'lucide-react-native/icons/milestone';
 import { useState } from 'react';
 import { readLead, type Lead } from '../../core/contacts/leads';
@@ -19,7 +18,6 @@ import { Attachments } from '../attachments/Attachments';
 import { ContactDocuments } from '../documents/ContactDocuments';
 import { useStartDocument } from '../documents/useStartDocument';
 import { FollowUps } from '../follow-ups/FollowUps';
-import { mergePath } from '../records/record-routes';
 import { useRecordActions } from '../records/useRecordActions';
 import { ContactShortcuts } from '../shared/ContactShortcuts';
 import { EditButton } from '../shared/EditButton';
@@ -41,24 +39,17 @@ export function LeadScreen() {
   const { today } = useBusiness();
   const startDocument = useStartDocument();
   const { askStage, convert } = useLeadSteps();
-  const { options, banner } = useRecordActions(owner);
   const lead = useRead(readLead, id);
+  const { options, banner } = useRecordActions(owner, { isConverted: Boolean(lead?.customerId) });
   const [tab, setTab] = useState<Tab>('Timeline');
   if (!lead) return <Screen title="" />;
 
   const { name, stage, customerId, createdAt } = lead;
   const TabContent = TABS[tab];
-  const merge = () => router.push(mergePath({ kind: 'lead', id }));
   const actions = (
     <>
       <EditButton path={`/lead/edit?id=${id}`} />
-      <MenuButton
-        title={name}
-        options={[
-          !customerId && !lead.merged && { label: 'Merge duplicate', icon: Merge, onPress: merge },
-          ...options,
-        ]}
-      />
+      <MenuButton title={name} options={options} />
     </>
   );
   const footer = customerId ? (

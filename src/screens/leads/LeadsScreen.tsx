@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { optionsFrom, Segments } from '../../ui/Choice';
 import { Screen, Toolbar } from '../../ui/Screen';
-import { RecordToolsButton } from '../records/record-tools';
+import { RecordToolsButton } from '../records/RecordToolsButton';
 import { AddButton } from '../shared/AddButton';
 import { Board } from './board/Board';
 import { LeadList } from './LeadList';

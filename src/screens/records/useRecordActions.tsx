@@ -1,16 +1,18 @@
 import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { readRecord } from '../../core/records/archive';
-import type { Owner } from '../../core/timeline/owner';
+import { identify, type Owner } from '../../core/timeline/owner';
 import { useRead } from '../../hooks/useRead';
 import { Banner } from '../../ui/Banner';
 import { useGoBack } from '../../ui/Screen';
+import { mergePath } from './record-routes';
 import { useArchiving } from './useArchiving';
 
 /** The last entries of a record's menu, and the banner to show while it is archived. */
-export function useRecordActions(owner: Owner) {
+export function useRecordActions(owner: Owner, { isConverted = false } = {}) {
   const record = useRead(readRecord, owner);
   const { archive, restore, remove } = useArchiving();
   const router = useRouter();
@@ -19,8 +21,19 @@ export function useRecordActions(owner: Owner) {
   const leave = 'customerId' in owner ? () => router.dismissTo('/customers') : goBack;
   const restoring = { label: 'Restore', icon: ArchiveRestore, onPress: () => restore(owner) };
 
+  const { kind, id } = identify(owner);
+  // A converted lead is merged through its customer.
+  const canMerge = record && !record.merged && !isConverted;
+  const merging = kind !== 'job' &&
+    canMerge && {
+      label: 'Merge duplicate',
+      icon: Merge,
+      onPress: () => router.push(mergePath({ kind, id })),
+    };
+
   return {
     options: [
+      merging,
       record?.archived
         ? restoring
         : { label: 'Archive', icon: Archive, onPress: () => archive(owner) },

@@ -12,7 +12,7 @@ import { Filter, optionsFrom } from '../../ui/Choice';
 import { Stack } from '../../ui/layout';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
-import { RecordToolsButton } from '../records/record-tools';
+import { RecordToolsButton } from '../records/RecordToolsButton';
 import { DayJobs } from './DayJobs';
 import { JobGroups } from './JobGroups';
 import { ScheduleCalendar } from './ScheduleCalendar';

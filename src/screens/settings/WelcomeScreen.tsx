@@ -13,7 +13,7 @@ import { Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RecoveryScreen } from '../backup/RecoveryScreen';
 import { UsageSwitch } from '../privacy/UsageSwitch';
-import { FormNumber } from '../shared/form/fields';
+import { FormNumber, FormToggle } from '../shared/form/fields';
 import { FormScreen, More } from '../shared/form/FormScreen';
 import { CurrencyField } from './CurrencyField';
 import { NameFields, NumberingFields, PaymentFields, RegistrationFields } from './profile-fields';
@@ -68,6 +68,7 @@ function WelcomeForm({ initial }: { initial: BusinessSettings }) {
         </Stack>
       </Inline>
       <More>
+        <FormToggle form={form} name="pricesIncludeTax" label="My prices include tax" />
         <RegistrationFields form={form} />
         <PaymentFields form={form} />
         <NumberingFields form={form} />

@@ -77,7 +77,7 @@ export function ReportEditor({ report }: { report: ReportView }) {
         form={form}
         name="notes"
         label="Technician notes"
-        hint="The customer sees these."
+        hint="Your customer sees these."
         kind="paragraph"
       />
       <ReportPhotos form={form} report={report} />

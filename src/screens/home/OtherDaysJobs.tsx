@@ -1,36 +1,21 @@
 import { useRouter } from 'expo-router';
-import { listJobs, type JobFilter } from '../../core/jobs/job-list';
+import { listJobs } from '../../core/jobs/job-list';
 import { useBusiness } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
 import { Button } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
-import { ToInvoiceSection } from '../invoicing/ToInvoiceSection';
 import { JobRow } from '../jobs/JobRow';
-import { DayJobs } from '../schedule/DayJobs';
 
 const MOST_SHOWN = 3;
 
-/** Home's work: what is on today, what goes on or was missed, and what is done but not billed. */
-export function TodaysJobs() {
-  return (
-    <>
-      <DayJobs day={useBusiness().today} title="Today’s jobs" empty="No jobs today" />
-      <OtherDaysJobs show="InProgress" title="In progress" all="All in progress" />
-      <OtherDaysJobs show="Late" title="Late jobs" all="All late jobs" />
-      <ToInvoiceSection />
-    </>
-  );
-}
+const WORDING = {
+  InProgress: { title: 'In progress', all: 'All in progress' },
+  Late: { title: 'Late jobs', all: 'All late jobs' },
+};
 
-function OtherDaysJobs({
-  show,
-  title,
-  all,
-}: {
-  show: JobFilter['show'];
-  title: string;
-  all: string;
-}) {
+/** Work that goes on, or was missed, and so is not among today's jobs. */
+export function OtherDaysJobs({ show }: { show: keyof typeof WORDING }) {
+  const { title, all } = WORDING[show];
   const router = useRouter();
   const { today } = useBusiness();
   const jobs = useRead(listJobs, { show })?.filter((job) => job.scheduledOn !== today);
