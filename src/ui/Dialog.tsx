@@ -74,6 +74,9 @@ export function DialogProvider({ children }: { children: ReactNode }) {
     };
   }, []);
 
+  // On iOS the sheet can still be tapped while it fades.
+  const give = (index: number) => setAnswer((first) => first ?? index);
+
   function finish() {
     question?.resolve(answer ?? NO_ANSWER);
     setQueue((queue) => queue.slice(1));
@@ -87,11 +90,11 @@ export function DialogProvider({ children }: { children: ReactNode }) {
         <Sheet
           title={question.title}
           open={answer === null}
-          onClose={() => setAnswer(NO_ANSWER)}
+          onClose={() => give(NO_ANSWER)}
           onClosed={finish}
         >
           {question.message ? <Text>{question.message}</Text> : null}
-          <Answers question={question} onAnswer={setAnswer} />
+          <Answers question={question} onAnswer={give} />
         </Sheet>
       )}
     </DialogContext>
