@@ -67,7 +67,7 @@ test('a US plumber’s month: two tax areas, and five invoices paid with one che
   await morning(app, '03-29');
   await app.sees('$1,990.54', '6 unpaid invoices');
   await app.tap('Customers', /^Lou Landlord/, /^Owes/, 'Preview and share');
-  await sharesPdf(app, /INV-0002[^]*INV-0006[^]*Balance due\s+\$921\.76/);
+  await sharesPdf(app, /INV-0002\s+12 Elm[^]*INV-0006\s+7 Ash[^]*Balance due\s+\$921\.76/);
   await app.tap('Back', /^Invoice INV-0002/, 'Record payment', 'Cheque');
   await app.fill({ Reference: '2041' });
   await app.tap('Pay several invoices They owe another $689.02');

@@ -6,8 +6,8 @@ import { readLetterhead } from '../billing/sealing';
 import { describeMovement, readStatement } from '../billing/statements';
 import type { Reader } from '../db/store';
 import { readProfile } from '../settings/profile';
-import { html } from './html';
-import { pair, printablePage, titled } from './page';
+import { html, Html } from './html';
+import { pair, paragraph, printablePage, titled } from './page';
 
 export async function readStatementPage(
   r: Reader,
@@ -19,7 +19,10 @@ export async function readStatementPage(
   const format = formatFor(r.locale, profile.currency);
   const letterhead = await readLetterhead(r, profile, 'Statement', { customerId });
   const { openingCents, entries, closingCents } = await readStatement(r, customerId, period);
-  const row = (date: string, what: string, cents: number | null, balanceCents: number) =>
+  const details = (entry: (typeof entries)[number]) =>
+    html`${describeMovement(entry)}
+    ${entry.siteAddress !== letterhead.to.address && paragraph(entry.siteAddress?.split('\n')[0], 'muted')}`;
+  const row = (date: string, what: string | Html, cents: number | null, balanceCents: number) =>
     html`<tr>
       <td class="tight">${format.date(date)}</td>
       <td>${what}</td>
@@ -50,7 +53,7 @@ export async function readStatementPage(
         </thead>
         <tbody>
           ${row(period.from, 'Opening balance', null, openingCents)}
-          ${entries.map((entry) => row(entry.date, describeMovement(entry), entry.cents, entry.balanceCents))}
+          ${entries.map((entry) => row(entry.date, details(entry), entry.cents, entry.balanceCents))}
         </tbody>
       </table>
       <div class="columns">

@@ -13,7 +13,7 @@ export function ContactDocuments({
   return (
     <InlineList
       pages={usePages(listDocuments, owner)}
-      renderRow={(document) => <DocumentRow document={document} />}
+      renderRow={(document) => <DocumentRow document={document} bySite />}
       empty={
         <Empty
           icon={FileText}

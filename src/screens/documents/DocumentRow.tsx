@@ -40,11 +40,13 @@ interface DocumentRowProps {
   document: DocumentSummary;
   /** Leads with the customer, for lists that mix them. */
   byCustomer?: boolean;
+  /** Names the site, which tells one customer's documents apart. */
+  bySite?: boolean;
   /** Shown in place of the balance or total. */
   cents?: number;
 }
 
-export function DocumentRow({ document, byCustomer, cents }: DocumentRowProps) {
+export function DocumentRow({ document, byCustomer, bySite, cents }: DocumentRowProps) {
   const router = useRouter();
   const { format, today } = useBusiness();
   const { id, status, number, balanceCents, totalCents } = document;
@@ -54,6 +56,7 @@ export function DocumentRow({ document, byCustomer, cents }: DocumentRowProps) {
       detail={[
         byCustomer && status !== 'Draft' && (number ?? documentName(document)),
         keyDate(document, format, today),
+        bySite && document.siteAddress?.split('\n')[0],
       ]}
       value={format.money(cents ?? (Math.abs(balanceCents) || totalCents))}
       badge={<DocumentBadge document={document} />}

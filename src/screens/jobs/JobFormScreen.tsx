@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { readJobToEdit, type JobStart, type JobToEdit } from '../../core/jobs/job-form';
 import { saveJob } from '../../core/jobs/jobs';
-import { isMoved } from '../../core/jobs/moving';
+import { movesInSeries } from '../../core/jobs/moving';
 import { JOB_STATUS_LABELS } from '../../core/jobs/status';
 import { STAY, useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
@@ -26,12 +26,7 @@ function JobForm({ initial }: { initial: JobToEdit }) {
   const form = useForm({
     initial,
     async save(store, job) {
-      const { freq, interval } = initial.recurrence;
-      // A new pace starts from the new date whatever the answer would be.
-      const keepsPace =
-        freq && freq === job.recurrence.freq && interval === job.recurrence.interval;
-      const moves =
-        keepsPace && job.scheduledOn && isMoved(initial, job) ? await askMoveScope() : 'thisVisit';
+      const moves = movesInSeries(initial, job) ? await askMoveScope() : 'thisVisit';
       return moves ? store.write(saveJob, { ...job, moves }) : STAY;
     },
     onSaved: initial.id ? undefined : (id: string) => router.replace(`/job/${id}`),

@@ -78,6 +78,7 @@ function LumpSumForm({ account }: { account: Account }) {
                 form={form}
                 name={`allocations.${index}.amountCents`}
                 label={documentName(invoice)}
+                hint={invoice.siteAddress ?? undefined}
                 unit="money"
                 empty={0}
                 suffix={`of ${format.money(invoice.balanceCents)}`}

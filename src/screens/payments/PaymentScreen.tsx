@@ -62,7 +62,12 @@ export function PaymentScreen() {
       <Section title="Paid towards">
         <Rows>
           {payment.invoices.map((invoice) => (
-            <DocumentRow key={invoice.id} document={invoice} cents={invoice.allocatedCents} />
+            <DocumentRow
+              key={invoice.id}
+              document={invoice}
+              bySite
+              cents={invoice.allocatedCents}
+            />
           ))}
         </Rows>
       </Section>

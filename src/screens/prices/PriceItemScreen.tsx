@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { Reader } from '../../core/db/store';
 import {
   deletePriceItem,
-  readPriceItem,
+  readPriceItemToEdit,
   savePriceItem,
   type PriceItemInput,
 } from '../../core/pricing/price-list';
-import { readProfile } from '../../core/settings/profile';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { DeleteButton } from '../shared/DeleteButton';
@@ -14,14 +12,8 @@ import { FormNumber, FormText, FormToggle, useField } from '../shared/form/field
 import { FormScreen } from '../shared/form/FormScreen';
 import { RateField } from '../shared/lines/RateField';
 
-async function readInitial(r: Reader, id?: string): Promise<PriceItemInput> {
-  if (id) return readPriceItem(r, id);
-  const { defaultTaxRateId, pricesIncludeTax } = await readProfile(r);
-  return { description: '', unitCents: 0, taxRateId: defaultTaxRateId, pricesIncludeTax };
-}
-
 export function PriceItemScreen() {
-  const initial = useRead(readInitial, useLocalSearchParams<{ id?: string }>().id);
+  const initial = useRead(readPriceItemToEdit, useLocalSearchParams<{ id?: string }>().id);
   return initial && <PriceItemForm initial={initial} />;
 }
 

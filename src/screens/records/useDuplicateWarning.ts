@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { describeMatch, MATCH_FIELDS, type Comparable } from '../../core/contacts/duplicate-keys';
-import { findDuplicates } from '../../core/contacts/duplicates';
+import { describeMatch, type Comparable } from '../../core/contacts/duplicate-keys';
+import { findNewDuplicates } from '../../core/contacts/duplicates';
 import type { Store } from '../../core/db/store';
 import { asOwner } from '../../core/timeline/owner';
 import { useDialog } from '../../ui/Dialog';
@@ -18,11 +18,7 @@ export function useDuplicateWarning() {
   const router = useRouter();
 
   return async (store: Store, contact: Comparable & { id?: string }, before: Comparable = {}) => {
-    // A match that was accepted once is not raised again at every later edit.
-    const changed = MATCH_FIELDS.filter((field) => !contact.id || contact[field] !== before[field]);
-    const matches = (await store.read(findDuplicates, contact))
-      .filter(({ fields }) => fields.some((field) => changed.includes(field)))
-      .slice(0, MOST_LISTED);
+    const matches = (await store.read(findNewDuplicates, contact, before)).slice(0, MOST_LISTED);
     if (matches.length === 0) return true;
 
     const choice = await dialog.choose({

@@ -51,7 +51,7 @@ export function StatementScreen() {
         renderRow={(entry) => (
           <Row
             title={describeMovement(entry)}
-            detail={format.date(entry.date)}
+            detail={[format.date(entry.date), entry.siteAddress?.split('\n')[0]]}
             value={format.money(entry.cents)}
             badge={<Text variant="caption">{format.balance(entry.balanceCents)}</Text>}
             onPress={() =>
