@@ -13,6 +13,23 @@ test('taps: an unpaid invoice is paid in full in 4', async ({ app }) => {
   expect(app.taps).toBeLessThanOrEqual(4);
 });
 
+test('a payment too large for one invoice goes on, as typed, to cover the next', async ({
+  app,
+}) => {
+  const id = await app.seed(async (book) => {
+    const customer = await book.customer();
+    await book.invoice(customer, [line(9000)], JANUARY);
+    return book.invoice(customer, [line(5000)]);
+  });
+  await app.open(`/document/${id}`);
+  await app.tap('Record payment');
+  await app.fill({ Amount: '100' });
+  await app.tap(/^Pay several invoices/);
+  await expect(app.field('Invoice INV-0002')).toHaveValue('10.00');
+  await app.tap('Save');
+  await app.seesFact('Balance', '$40.00');
+});
+
 test('taps: an overdue invoice is chased in 3', async ({ app }) => {
   await app.seed(async (book) => {
     const customer = await book.customer('Dana Sample', {

@@ -1,10 +1,8 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { isOpen } from '../../core/jobs/job-rows';
 import { readJobView, type JobView } from '../../core/jobs/job-view';
-import { useFormat } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
-import { Rows, Section } from '../../ui/Card';
-import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { Shortcuts } from '../../ui/Shortcuts';
 import { Attachments } from '../attachments/Attachments';
@@ -14,12 +12,12 @@ import { useRecordActions } from '../records/useRecordActions';
 import { ClashWarning } from '../schedule/ClashWarning';
 import { ContactShortcuts } from '../shared/ContactShortcuts';
 import { EditButton } from '../shared/EditButton';
-import { LineRow } from '../shared/lines/LineRow';
 import { MenuButton } from '../shared/MenuButton';
 import { NextSteps } from '../shared/NextSteps';
 import { Tags } from '../tags/Tags';
 import { JobReports } from '../work-reports/JobReports';
 import { JobDetails } from './JobDetails';
+import { JobLines } from './JobLines';
 import { JobStanding } from './JobStanding';
 import { useJobActions } from './useJobActions';
 
@@ -29,9 +27,7 @@ export function JobScreen() {
 }
 
 function LoadedJob({ job }: { job: JobView }) {
-  const { id, title, scheduledOn, scheduledTime, lengthMinutes, totals } = job;
-  const router = useRouter();
-  const format = useFormat();
+  const { id, title, scheduledOn, scheduledTime, lengthMinutes } = job;
   const { footer, shortcuts, menu, setStatus, pending } = useJobActions(job);
   const owner = { jobId: id };
   const { options, banner } = useRecordActions(owner);
@@ -66,20 +62,7 @@ function LoadedJob({ job }: { job: JobView }) {
       <JobDetails job={job} />
       <Shortcuts items={shortcuts} />
       <JobDocuments jobId={id} />
-      {job.lines.length > 0 && (
-        <Section title="Lines">
-          <Rows>
-            {job.lines.map((line, index) => (
-              <LineRow key={index} line={line} />
-            ))}
-            <Row
-              title="Total"
-              detail={[totals.taxCents > 0 && `Includes ${format.money(totals.taxCents)} tax`]}
-              value={format.money(totals.totalCents)}
-            />
-          </Rows>
-        </Section>
-      )}
+      <JobLines job={job} />
       <JobReports reports={job.reports} />
       <Section title="Attachments">
         <Attachments owner={owner} />

@@ -33,19 +33,21 @@ function LumpSumForm({ account }: { account: Account }) {
   const { format, today } = useBusiness();
   // What was entered on one invoice's form comes along.
   const entered = useLocalSearchParams<{
+    cents?: string;
     method?: PaymentMethod;
     date?: string;
     reference?: string;
   }>();
+  const amountCents = Number(entered.cents) || owedCents;
   const form = useForm({
     initial: {
       id,
       customerId: customer.id,
-      amountCents: owedCents,
+      amountCents,
       date: entered.date ?? today,
       method: entered.method ?? method,
       reference: entered.reference ?? '',
-      allocations: spreadOldestFirst(owedCents, invoices),
+      allocations: spreadOldestFirst(amountCents, invoices),
     },
     save: (store, payment) => store.write(recordLumpSum, payment),
     onSaved: useAfterPayment(),

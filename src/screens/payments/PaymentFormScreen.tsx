@@ -29,11 +29,12 @@ function PaymentForm({ invoice, amountCents, otherOwedCents, method }: Payable) 
     onSaved: useAfterPayment(),
   });
   function paySeveral() {
-    const { method, date, reference } = form.getValues();
+    const { method, date, reference, amountCents: typed } = form.getValues();
+    const cents = typed > amountCents ? typed : undefined;
     form.liftGuard();
     router.replace({
       pathname: '/payment/lump-sum',
-      params: { customerId: invoice.customerId, method, date, reference },
+      params: { customerId: invoice.customerId, cents, method, date, reference },
     });
   }
 
