@@ -43,7 +43,7 @@ test('no record reaches monitoring, and with the switch off there are no calls',
     await onTab('Money', /INV-0004/);
     await app.sees('Something went wrong');
     await app.tap('Back', 'Jobs', 'Home', 'Search');
-    await page.getByRole('textbox').or(page.getByRole('searchbox')).last().fill(MARKER);
+    await app.fill({ 'Search everything': MARKER });
     await app.tap('Back');
     for (const state of ['hidden', 'visible']) {
       await page.evaluate((value) => {

@@ -110,7 +110,7 @@ export async function movePriceItemsToRate(w: Writer, from: string, to: string |
     .execute();
 }
 
-export async function readPriceItem(r: Reader, id: string): Promise<PriceItemInput> {
+async function readPriceItem(r: Reader, id: string): Promise<PriceItemInput> {
   const row = await r.db
     .selectFrom('priceItems')
     .selectAll()

@@ -6,7 +6,7 @@ import { readLetterhead } from '../billing/sealing';
 import { describeMovement, readStatement } from '../billing/statements';
 import type { Reader } from '../db/store';
 import { readProfile } from '../settings/profile';
-import { html, Html } from './html';
+import { html, type Html } from './html';
 import { pair, paragraph, printablePage, titled } from './page';
 
 export async function readStatementPage(

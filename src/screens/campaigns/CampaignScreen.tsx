@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { deleteCampaign, readCampaign, winRate } from '../../core/campaigns/campaigns';
 import { listLeads } from '../../core/contacts/lead-list';
 import { useFormat } from '../../hooks/app';
@@ -16,7 +16,6 @@ import { EditButton } from '../shared/EditButton';
 
 export function CampaignScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const router = useRouter();
   const format = useFormat();
   const campaign = useRead(readCampaign, id);
   const leads = usePages(listLeads, { campaignId: id });

@@ -29,7 +29,6 @@ export function CreditScreen() {
 function CreditForm({ creditable }: { creditable: Creditable }) {
   const { invoice, lines } = creditable;
   const router = useRouter();
-  const format = useFormat();
   const initial: CreditInput = { invoiceId: invoice.id, lineCents: lines.map(() => 0), notes: '' };
   const form = useForm({
     initial,

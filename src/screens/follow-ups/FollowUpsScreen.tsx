@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { listFollowUps } from '../../core/follow-ups/follow-up-list';
 import { usePages } from '../../hooks/useRead';
@@ -9,7 +8,6 @@ import { AddButton } from '../shared/AddButton';
 import { FollowUpRow } from './FollowUpRow';
 
 export function FollowUpsScreen() {
-  const router = useRouter();
   return (
     <Screen
       title="Follow-ups"
