@@ -31,11 +31,11 @@ export function usualPeriods(today: CalendarDate) {
   };
 }
 
-/** The period cut at month ends. Its first and last pieces may be part months. */
-export function monthsOf({ from, to }: Period): Period[] {
+/** The period cut into runs of `length` months. Its first and last pieces may be part months. */
+export function monthsOf({ from, to }: Period, length = 1): Period[] {
   const months: Period[] = [];
   for (let start = from; start <= to;) {
-    const end = spanning(startOf('month', start), 1).to;
+    const end = spanning(startOf('month', start), length).to;
     months.push({ from: start, to: end < to ? end : to });
     start = shiftDate(end, { days: 1 });
   }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { found } from '../base/refusal';
 import { page } from '../db/paging';
 import type { Reader } from '../db/store';
 import type { DocumentStatus, DocumentType } from '../db/tables/billing';
@@ -64,19 +65,18 @@ export async function listDocuments(r: Reader, filter: DocumentFilter, after?: o
   return page(query, ['issueDate', 'id'], 'desc', after);
 }
 
+const COUNT_AND_SUM = sql`count(*) as count, coalesce(sum(balanceCents), 0) as cents`;
+
 /** The count and sum of unpaid invoices, and of those that are overdue. */
-export function readOwed(r: Reader) {
-  const overdue = sql`filter (where dueDate < ${r.today})`;
-  return r.db
-    .selectFrom('documents')
-    .select([
-      sql<number>`count(*)`.as('count'),
-      sql<number>`coalesce(sum(balanceCents), 0)`.as('cents'),
-      sql<number>`count(*) ${overdue}`.as('overdueCount'),
-      sql<number>`coalesce(sum(balanceCents) ${overdue}, 0)`.as('overdueCents'),
-    ])
-    .where('balanceCents', '>', sql.lit(0))
-    .executeTakeFirstOrThrow();
+export async function readOwed(r: Reader) {
+  // Few debts are not yet due, so taking those away is quicker than testing every date.
+  const { rows } = await sql<Record<'count' | 'cents' | 'overdueCount' | 'overdueCents', number>>`
+    select owed.*, owed.count - coming.count as overdueCount, owed.cents - coming.cents as overdueCents
+    from (select ${COUNT_AND_SUM} from documents where balanceCents > 0) as owed,
+      (select ${COUNT_AND_SUM} from documents where balanceCents > 0 and dueDate >= ${r.today}) as coming`.execute(
+    r.db,
+  );
+  return found(rows[0], 'total');
 }
 
 /** What one customer owes, and what is due back to them. */

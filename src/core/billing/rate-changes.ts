@@ -6,6 +6,7 @@ import { readProfile, saveProfile } from '../settings/profile';
 import { addTaxRate, readTaxRates, retireTaxRate, validRate } from '../settings/tax-rates';
 import { readDocument } from './documents';
 import { saveDraft, toDraft } from './drafts';
+import { readSources } from './sources';
 
 export interface RateInput {
   id?: string;
@@ -38,11 +39,7 @@ async function replaceRate(w: Writer, from: string, to: string | null): Promise<
   await movePriceItemsToRate(w, from, to);
 
   // A draft that bills a quote or corrects a document keeps the rates that were agreed.
-  const billsAQuote = w.db
-    .selectFrom('invoiceSources')
-    .select('invoiceId')
-    .where('quoteId', 'is not', null)
-    .where('live', '=', 0);
+
   const drafts = await w.db
     .selectFrom('documents')
     .select('id')
@@ -50,9 +47,10 @@ async function replaceRate(w: Writer, from: string, to: string | null): Promise<
     .where('status', '=', 'Draft')
     .where('sourceQuoteId', 'is', null)
     .where('correctsId', 'is', null)
-    .where('id', 'not in', billsAQuote)
+
     .execute();
   for (const { id } of drafts) {
+    if ((await readSources(w, id)).some((source) => source.quoteId)) continue;
     const draft = toDraft(await readDocument(w, id));
     if (!draft.lines.some((line) => line.taxRateId === from)) continue;
     const lines = draft.lines.map((line) =>

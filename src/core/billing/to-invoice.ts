@@ -53,11 +53,15 @@ export function jobsToInvoice(r: Reader, { through, customerIds }: ToInvoiceFilt
 }
 
 export function countToInvoice(r: Reader, filter: ToInvoiceFilter) {
+  // Drafts are few, so this starts from them rather than asking of each job.
+  const drafted = sql<string>`(select coalesce(source.jobId, documents.jobId)
+    from documents left join invoiceSources source on invoiceId = id
+    where type = 'invoice' and status = 'Draft')`;
   return jobsToInvoice(r, filter)
     .select((eb) => [
       eb.fn.countAll<number>().as('jobs'),
       eb.fn.count<number>('customerId').distinct().as('customers'),
-      eb.fn.count<number>(DRAFT_ID).as('drafted'),
+      eb.fn.countAll<number>().filterWhere('id', 'in', drafted).as('drafted'),
     ])
     .executeTakeFirstOrThrow();
 }

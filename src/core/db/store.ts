@@ -41,7 +41,13 @@ export interface Store {
   close: () => Promise<void>;
 }
 
-const PRAGMAS = ['foreign_keys = ON', 'journal_mode = WAL', 'synchronous = FULL'];
+const PRAGMAS = [
+  'foreign_keys = ON',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  // 16 MB. In an old book one customer's rows lie on more pages than the default 2 MB holds.
+  'cache_size = -16000',
+];
 
 const MARK_CHANGED = 'update backupStatus set changedSince = ? where changedSince is null';
 

@@ -9,7 +9,7 @@ import { readFormat } from '../settings/profile';
 import { partLabel } from '../settings/tax-rates';
 import { DEBT_BANDS, invoiced, owed, quoted, received, type Entry } from './entries';
 import { UNTAXED, type Behind } from './records-behind';
-import { readTaxEntries, type TaxBasis } from './tax-entries';
+import { readTaxTotals, type TaxBasis } from './tax-entries';
 
 export interface ReportRow {
   label: string;
@@ -96,7 +96,7 @@ const debt: Builder = async (r, period, format) => {
 const tax =
   (basis: TaxBasis): Builder =>
   async (r, period, format) => {
-    const byRate = (await readTaxEntries(r, period, basis)).flatMap((entry) => entry.byRate);
+    const byRate = await readTaxTotals(r, period, basis);
     const row = (label: string, band: string, taxCents: number, netCents: number): ReportRow => ({
       label,
       figures: [

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { CalendarDate } from '../base/calendar';
 import { apportion, scale, sum } from '../base/money';
-import type { Period } from '../base/periods';
+import { monthsOf, type Period } from '../base/periods';
 import { fromJson, type Json } from '../db/columns';
 import type { Reader } from '../db/store';
 import type { RateTotal } from '../db/tables/pricing';
@@ -18,6 +18,16 @@ type Stored = Omit<TaxEntry, 'byRate'> & { byRate: Json<RateTotal[]>; cents: num
 
 export function readTaxEntries(r: Reader, period: Period, basis: TaxBasis): Promise<TaxEntry[]> {
   return basis === 'invoice' ? byInvoiceDate(r, period) : byPaymentDate(r, period);
+}
+
+/** Adds the entries up a year at a time, so that a long period is never in memory whole. */
+export async function readTaxTotals(r: Reader, period: Period, basis: TaxBasis) {
+  const yearly: RateTotal[] = [];
+  for (const year of monthsOf(period, 12)) {
+    const entries = await readTaxEntries(r, year, basis);
+    yearly.push(...combined(entries.flatMap((entry) => entry.byRate)));
+  }
+  return combined(yearly);
 }
 
 async function byInvoiceDate(r: Reader, period: Period): Promise<TaxEntry[]> {
@@ -73,7 +83,10 @@ async function byPaymentDate(r: Reader, { from, to }: Period): Promise<TaxEntry[
     ) as cash cross join documents on documents.id = documentId
     where +date <= ${to}
     order by documentId, date, cash.id`.execute(r.db);
-  const credits = await readCreditsByInvoice(r);
+  const credits = await readCreditsByInvoice(
+    r,
+    rows.filter(({ event }) => event === 'document').map(({ documentId }) => documentId),
+  );
 
   const entries: TaxEntry[] = [];
   let before = { documentId: '', cents: 0, share: [] as RateTotal[] };
@@ -95,11 +108,15 @@ async function byPaymentDate(r: Reader, { from, to }: Period): Promise<TaxEntry[
   return entries;
 }
 
-async function readCreditsByInvoice(r: Reader) {
+async function readCreditsByInvoice(r: Reader, invoiceIds: string[]) {
   const credits = await r.db
     .selectFrom('documents')
     .select(['creditedInvoiceId', 'issueDate', 'voidedOn', 'byRate'])
-    .where('type', '=', 'creditNote')
+    .where(
+      'creditedInvoiceId',
+      'in',
+      sql<string>`(select value from json_each(${JSON.stringify(invoiceIds)}))`,
+    )
     .execute();
   const byInvoice = new Map<string | null, Credit[]>();
   for (const credit of credits) {

@@ -8,6 +8,8 @@ import { termsOf } from './words';
 const MAX_TERMS = 6;
 /** Past this many matches, a page fills sooner by walking the list than by sorting them all. */
 const MANY = 1000;
+/** A guess at how many jobs or documents a matching customer brings. */
+const ROWS_PER_OWNER = 3;
 
 const startsWith = (kind: string, term: string) =>
   sql`kind = ${kind} and word >= ${term} and word < ${`${term}\u{10ffff}`}`;
@@ -47,21 +49,36 @@ export async function searched<Table extends keyof Schema>(
     (route) => route.matches > 0,
   );
   if (routes.length === 0) return named(sql`(select * from ${from} where rowid = -1)`);
-  if (sumBy(routes, (route) => route.matches) >= MANY) {
-    const tests = routes.map(({ kind, column, ranked }) =>
-      hasAll(kind, ranked, `${table}.${column}`),
-    );
+  const expectedRows = sumBy(routes, ({ column, matches }) =>
+    column === 'id' ? matches : matches * ROWS_PER_OWNER,
+  );
+  if (expectedRows >= MANY) {
+    const tests = routes.map((route) => {
+      const column = `${table}.${route.column}`;
+      return route.matches < MANY
+        ? sql`+${sql.ref(column)} in ${matchingIds(route)}`
+        : hasAll(route.kind, route.ranked, column);
+    });
     return named(sql`(select * from ${from} where ${sql.join(tests, sql` or `)})`);
   }
   const lookUps = routes.map(
-    ({ kind, column, ranked: [rarest = '', ...others] }) => sql`
-      select rowid from ${from} where ${sql.ref(column)} in (
-        select recordId from searchWords as rarest
-        where ${startsWith(kind, rarest)} and ${hasAll(kind, others, 'rarest.recordId')})`,
+    (route) =>
+      sql`select rowid from ${from} where ${sql.ref(route.column)} in ${matchingIds(route)}`,
   );
   return named(
     sql`(select * from ${from} not indexed where rowid in (${sql.join(lookUps, sql` union all `)}))`,
   );
+}
+
+function matchingIds({
+  kind,
+  ranked: [rarest = '', ...others],
+}: {
+  kind: string;
+  ranked: string[];
+}) {
+  return sql`(select recordId from searchWords as rarest
+    where ${startsWith(kind, rarest)} and ${hasAll(kind, others, 'rarest.recordId')})`;
 }
 
 /** For each kind of record, the terms from rarest to commonest, and how often the rarest occurs. */

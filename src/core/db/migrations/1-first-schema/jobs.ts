@@ -51,7 +51,7 @@ export async function createJobs(db: Db): Promise<void> {
     },
   );
   await createIndexes(db, 'jobs', {
-    ByCustomer: { on: ['customerId', 'id'] },
+    ByCustomer: { on: ['customerId', 'id', 'status', 'billed', 'archived'] },
     ByStatus: { on: ['status', 'dayOrder', 'id'] },
     ByDay: sparse('scheduledOn'),
     BySeries: { ...sparse('seriesKey', 'visitNumber'), unique: true },
