@@ -10,8 +10,8 @@ import { launch, sees } from './support/app';
 const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
 
 test('every route renders with data', async () => {
-  const errors = jest.spyOn(console, 'error');
   const book = await sampleBook('demo', 1);
+  const errors = jest.spyOn(console, 'error');
   const { folder } = nodeDevice();
   const databasePath = join(folder, 'book.db');
   mkdirSync(folder, { recursive: true });
