@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useId, useMemo } from 'react';
 import { PAGE_SIZE } from '../core/db/paging';
 import type { Read, Reader } from '../core/db/store';
 import { useStore } from './app';
@@ -21,13 +21,14 @@ export function useRead<Args extends unknown[], Result>(
   const store = useStore();
   const isFocused = useIsFocused();
   const { data } = useQuery({
-    queryKey: [keyOf(read), args],
+    // Each mount reads for itself, so a form never starts from a cached copy of its record.
+    queryKey: [keyOf(read), args, useId()],
     // Wrapped, because a query's data may not be undefined and a read's result may.
     queryFn: async () => ({ result: await store.read(read, ...args) }),
     subscribed: isFocused,
     throwOnError: isFocused,
     placeholderData: keepPreviousData,
-    // A form must never start from a cached copy of its record.
+
     gcTime: 0,
   });
   return data?.result;
