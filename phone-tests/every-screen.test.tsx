@@ -16,12 +16,14 @@ test('every route renders with data', async () => {
   const databasePath = join(folder, 'book.db');
   mkdirSync(folder, { recursive: true });
   copyFileSync(book, databasePath);
+  // From the copy, since the other preset's run may replace a book that was just generated.
+  const urls = Object.values(screensOf(databasePath));
   const app = await launch(nodeDevice({ folder, databasePath }));
   await sees('Owed to you');
 
   // Onboarding is the first step of the main job's test.
   const rendered = new Set(['welcome']);
-  for (const url of Object.values(screensOf(book))) {
+  for (const url of urls) {
     await act(() => router.navigate(url));
     await settle();
     await waitFor(() => screen.getAllByRole('heading', { name: /\w/ }), { timeout: 60_000 });
