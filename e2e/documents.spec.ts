@@ -202,6 +202,27 @@ test.describe('in Germany', () => {
   });
 });
 
+test('a form reopened the instant it closes starts from what was just saved', async ({ app }) => {
+  await onboard(app);
+  await app.tap('Settings', /^Numbering/);
+  await app.fill({ 'Next invoice': '482' });
+  // No tap is reliably quick enough, so the page saves and reopens by itself.
+  await app.control('Save').evaluate(
+    (save) =>
+      new Promise((reopened) => {
+        const watcher = new MutationObserver(() => {
+          if (save.isConnected) return;
+          watcher.disconnect();
+          const rows = [...document.querySelectorAll('button')];
+          reopened(rows.find((row) => row.textContent.startsWith('Numbering')).click());
+        });
+        watcher.observe(document.body, { childList: true, subtree: true });
+        save.click();
+      }),
+  );
+  await expect(app.field('Next invoice')).toHaveValue('482');
+});
+
 test('a second tab says why it cannot open', async ({ app, context }) => {
   await onboard(app);
   const second = await context.newPage();
