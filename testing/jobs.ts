@@ -2,7 +2,7 @@ import { shiftDate } from '../src/core/base/calendar';
 import type { Recurrence } from '../src/core/db/tables/jobs';
 import { saveJob, type JobInput } from '../src/core/jobs/jobs';
 import { toReportInput } from '../src/core/jobs/report-view';
-import { readReport, saveReport, type ReportInput } from '../src/core/jobs/work-reports';
+import { readWorkReport, saveReport, type ReportInput } from '../src/core/jobs/work-reports';
 import type { Book } from './book';
 
 export const weekly = (interval = 1, until: string | null = null): Recurrence => ({
@@ -24,5 +24,8 @@ export async function addJob(book: Book, job: JobInput = {}): Promise<string> {
 
 /** Changes some of a report, as its editor would. */
 export async function fillReport(book: Book, id: string, changes: Partial<ReportInput>) {
-  await book.write(saveReport, { ...toReportInput(await book.read(readReport, id)), ...changes });
+  await book.write(saveReport, {
+    ...toReportInput(await book.read(readWorkReport, id)),
+    ...changes,
+  });
 }

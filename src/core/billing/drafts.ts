@@ -88,7 +88,10 @@ export function datesOf(
   return { issueDate, dueDate: draft.dueDate ?? shiftDate(issueDate, { days }) };
 }
 
-export function termsOf(draft: Pick<Draft, 'type' | 'terms'>, profile: Profile): string | null {
+export function termsToPrint(
+  draft: Pick<Draft, 'type' | 'terms'>,
+  profile: Profile,
+): string | null {
   return draft.terms ?? (draft.type === 'quote' ? profile.quoteTerms : profile.invoiceTerms);
 }
 

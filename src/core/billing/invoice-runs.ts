@@ -18,12 +18,12 @@ import {
  * one refusal holds up nobody else, and a run that was cut short is finished by running it again.
  */
 
-export type OnProgress = (progress: { done: number; total: number }) => void;
+export type OnRunProgress = (progress: { done: number; total: number }) => void;
 
 /** Gives a sentence for each step that was refused. */
 async function runSteps(
   steps: { name: string | null; work: () => Promise<unknown> }[],
-  onProgress?: OnProgress,
+  onProgress?: OnRunProgress,
 ) {
   const problems: string[] = [];
   for (const [done, { name, work }] of steps.entries()) {
@@ -48,7 +48,7 @@ async function draftWaiting(w: Writer, filter: ToInvoiceFilter) {
 export async function draftAllInvoices(
   store: Store,
   filter: ToInvoiceFilter,
-  onProgress?: OnProgress,
+  onProgress?: OnRunProgress,
 ) {
   const customers = await store.read((r) =>
     customersToInvoice(r, filter).orderBy('sortName').execute(),
@@ -65,7 +65,11 @@ async function issueToShare(w: Writer, id: string): Promise<void> {
   await setToShare(w, [id], true);
 }
 
-export function issueAllInvoices(store: Store, drafts: DocumentSummary[], onProgress?: OnProgress) {
+export function issueAllInvoices(
+  store: Store,
+  drafts: DocumentSummary[],
+  onProgress?: OnRunProgress,
+) {
   const steps = drafts.map(({ id, addressee }) => ({
     name: addressee,
     work: () => store.write(issueToShare, id),

@@ -7,7 +7,7 @@ import { advanceJob } from '../jobs/status';
 import { rememberPrices } from '../pricing/price-list';
 import { readProfile } from '../settings/profile';
 import { readDocument, readDocumentHead, updateDocument, type Document } from './documents';
-import { checkDueDate, datesOf, saveDraft, termsOf, toDraft, type DraftInput } from './drafts';
+import { checkDueDate, datesOf, saveDraft, termsToPrint, toDraft, type DraftInput } from './drafts';
 import { seal } from './sealing';
 import { claimSources } from './sources';
 import { voidDocument } from './voiding';
@@ -25,7 +25,7 @@ export async function issueDocument(w: Writer, id: string): Promise<void> {
   const original = document.correctsId ? await readDocumentHead(w, document.correctsId) : null;
   const takesOver = original !== null && original.status !== 'Void';
   if (takesOver) await voidDocument(w, original.id);
-  await seal(w, document, profile, { ...dates, terms: termsOf(draft, profile) });
+  await seal(w, document, profile, { ...dates, terms: termsToPrint(draft, profile) });
   const sources = document.type === 'invoice' ? await claimSources(w, document, { takesOver }) : [];
   // The lines of an invoice for several visits carry their dates, and would be no use again.
   if (sources.length <= 1) await rememberPrices(w, document);

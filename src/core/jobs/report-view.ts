@@ -1,12 +1,12 @@
 import type { Reader } from '../db/store';
 import type { Task } from '../db/tables/jobs';
 import { readJob } from './jobs';
-import { readReport, type ReportInput, type WorkReport } from './work-reports';
+import { readWorkReport, type ReportInput, type WorkReport } from './work-reports';
 
 export type ReportView = Awaited<ReturnType<typeof readReportView>>;
 
 export async function readReportView(r: Reader, id: string) {
-  const report = await readReport(r, id);
+  const report = await readWorkReport(r, id);
   const { title, customerName, lines } = await readJob(r, report.jobId);
   const quoted = await r.db
     .selectFrom('documents')

@@ -10,7 +10,7 @@ import {
   deleteReport,
   openReport,
   readRecordedWork,
-  readReport,
+  readWorkReport,
   signReport,
 } from './work-reports';
 
@@ -43,7 +43,7 @@ test('a service report takes over from its work order, and the work is counted o
 
   const id = await book.write(openReport, jobId, 'serviceReport');
   expect(await book.write(openReport, jobId, 'serviceReport')).toBe(id);
-  expect(await book.read(readReport, id)).toMatchObject({
+  expect(await book.read(readWorkReport, id)).toMatchObject({
     ...work,
     photos: [{ caption: 'Before' }],
   });
@@ -69,7 +69,10 @@ test.each([
     await (how === 'signing'
       ? book.write(signReport, id, SIGNATURE)
       : book.write(setJobStatus, jobId, 'Completed'));
-    expect(await book.read(readReport, id)).toMatchObject({ minutesSpent, timerStartedAt: null });
+    expect(await book.read(readWorkReport, id)).toMatchObject({
+      minutesSpent,
+      timerStartedAt: null,
+    });
   },
 );
 
@@ -77,7 +80,7 @@ test('nothing on a signed report changes until its signature is cleared', async 
   const { book, jobId, id } = await begin();
   await book.write(putReportPhoto, photoOf(id));
   await book.write(signReport, id, SIGNATURE);
-  expect((await book.read(readReport, id)).signature).toEqual({
+  expect((await book.read(readWorkReport, id)).signature).toEqual({
     ...SIGNATURE,
     signedAt: book.device.now().toISOString(),
   });

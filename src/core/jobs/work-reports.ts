@@ -8,13 +8,13 @@ import { fromJson, toJson } from '../db/columns';
 import { insertMany } from '../db/insert-many';
 import type { Schema } from '../db/schema';
 import type { Reader, Writer } from '../db/store';
-import type { ReportKind } from '../db/tables/jobs';
+import type { WorkReportKind } from '../db/tables/jobs';
 import { lineSchema } from '../pricing/lines';
 import { readJobHead } from './job-rows';
 import { advanceJob, logJob } from './status';
 import { MAX_MINUTES_SPENT, stopTimer } from './time';
 
-export const REPORT_LABELS: Record<ReportKind, string> = {
+export const WORK_REPORT_LABELS: Record<WorkReportKind, string> = {
   workOrder: 'Work order',
   serviceReport: 'Service report',
 };
@@ -39,7 +39,7 @@ const reportSchema = object({
 });
 
 export type ReportInput = InferType<typeof reportSchema>;
-export type WorkReport = Awaited<ReturnType<typeof readReport>>;
+export type WorkReport = Awaited<ReturnType<typeof readWorkReport>>;
 export type ReportPhoto = WorkReport['photos'][number];
 
 async function readReports(r: Reader, by: 'id' | 'jobId', id: string) {
@@ -71,14 +71,14 @@ async function readReports(r: Reader, by: 'id' | 'jobId', id: string) {
 
 export const readJobReports = (r: Reader, jobId: string) => readReports(r, 'jobId', jobId);
 
-export async function readReport(r: Reader, id: string) {
+export async function readWorkReport(r: Reader, id: string) {
   const [report] = await readReports(r, 'id', id);
   return found(report, 'report');
 }
 
 /** What was signed cannot change while the signature stands. */
 export async function readUnsignedReport(r: Reader, id: string): Promise<WorkReport> {
-  const report = await readReport(r, id);
+  const report = await readWorkReport(r, id);
   return report.signature ? refuse('This report is signed. Choose Edit to change it.') : report;
 }
 
@@ -91,7 +91,7 @@ const withoutTakenOver = (reports: WorkReport[]) =>
   reports.filter(({ id }) => !reports.some((other) => other.workOrderId === id));
 
 /** A service report takes over from the job's work order, running timer included. */
-export async function addReport(w: Writer, jobId: string, kind: ReportKind): Promise<string> {
+export async function addReport(w: Writer, jobId: string, kind: WorkReportKind): Promise<string> {
   const job = await readJobHead(w, jobId);
   const earlier = kind === 'serviceReport' ? withoutTakenOver(await readJobReports(w, jobId)) : [];
   const order = earlier.findLast((report) => report.kind === 'workOrder');
@@ -121,7 +121,7 @@ export async function addReport(w: Writer, jobId: string, kind: ReportKind): Pro
 }
 
 /** The job's latest report of this kind, or a new one. */
-export async function openReport(w: Writer, jobId: string, kind: ReportKind): Promise<string> {
+export async function openReport(w: Writer, jobId: string, kind: WorkReportKind): Promise<string> {
   const latest = (await readJobReports(w, jobId)).findLast((report) => report.kind === kind);
   return latest?.id ?? addReport(w, jobId, kind);
 }
@@ -149,15 +149,15 @@ export async function signReport(w: Writer, id: string, input: SignatureInput): 
   const signature = signedAt(w.now, input);
   const report = await readUnsignedReport(w, id);
   await updateReport(w, id, { ...stopTimer(report, w.now), signature: toJson(signature) });
-  const happening = `${REPORT_LABELS[report.kind]} signed by ${signature.signer}`;
+  const happening = `${WORK_REPORT_LABELS[report.kind]} signed by ${signature.signer}`;
   await logJob(w, await readJobHead(w, report.jobId), happening);
 }
 
 export async function clearSignature(w: Writer, id: string): Promise<void> {
-  const { signature, kind, jobId } = await readReport(w, id);
+  const { signature, kind, jobId } = await readWorkReport(w, id);
   if (!signature) return;
   await updateReport(w, id, { signature: null });
-  await logJob(w, await readJobHead(w, jobId), `${REPORT_LABELS[kind]} signature cleared`);
+  await logJob(w, await readJobHead(w, jobId), `${WORK_REPORT_LABELS[kind]} signature cleared`);
 }
 
 export async function deleteReport(w: Writer, id: string): Promise<void> {

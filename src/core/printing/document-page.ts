@@ -3,7 +3,7 @@ import type { Files } from '../base/services/files';
 import type { Printable } from '../base/services/printer';
 import { inlineImage } from '../base/stored-images';
 import { readDocument, readDocumentHead, type Document } from '../billing/documents';
-import { datesOf, termsOf, toDraft } from '../billing/drafts';
+import { datesOf, termsToPrint, toDraft } from '../billing/drafts';
 import { rowsAboveTotal, rowsBelowTotal, type FigureRow } from '../billing/figures';
 import { readLetterhead, titleOf } from '../billing/sealing';
 import { documentName, METHOD_LABELS, standingOf, type Standing } from '../billing/wording';
@@ -79,7 +79,7 @@ export async function readDocumentPage(r: Reader, files: Files, id: string): Pro
 function asIssuedToday(document: Document, profile: Profile, today: string): Document {
   if (document.status !== 'Draft') return document;
   const draft = toDraft(document);
-  return { ...document, ...datesOf(draft, profile, today), terms: termsOf(draft, profile) };
+  return { ...document, ...datesOf(draft, profile, today), terms: termsToPrint(draft, profile) };
 }
 
 /** A line this tall may run over a page break rather than leave a gap before it. */

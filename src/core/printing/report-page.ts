@@ -7,7 +7,7 @@ import type { Reader } from '../db/store';
 import type { Material, Task } from '../db/tables/jobs';
 import { readJobHead } from '../jobs/job-rows';
 import { describeMinutes } from '../jobs/time';
-import { readReport, REPORT_LABELS, type ReportPhoto } from '../jobs/work-reports';
+import { readWorkReport, WORK_REPORT_LABELS, type ReportPhoto } from '../jobs/work-reports';
 import { readProfile } from '../settings/profile';
 import { html, type Html } from './html';
 import { paragraph, printablePage, signatureBlock, titled } from './page';
@@ -18,13 +18,13 @@ const SIGNED_AS = { workOrder: 'Approved by', serviceReport: 'Signed off by' };
 export async function readReportPage(r: Reader, files: Files, id: string): Promise<Printable> {
   const profile = await readProfile(r);
   const format = formatFor(r.locale, profile.currency);
-  const { kind, tasks, signature, minutesSpent, ...report } = await readReport(r, id);
+  const { kind, tasks, signature, minutesSpent, ...report } = await readWorkReport(r, id);
   const job = await readJobHead(r, report.jobId);
-  const letterhead = await readLetterhead(r, profile, REPORT_LABELS[kind], job);
+  const letterhead = await readLetterhead(r, profile, WORK_REPORT_LABELS[kind], job);
   const done = tasks.filter((task) => task.done).length;
 
   return printablePage({
-    fileName: `${REPORT_LABELS[kind]} ${report.date} ${letterhead.to.name}`,
+    fileName: `${WORK_REPORT_LABELS[kind]} ${report.date} ${letterhead.to.name}`,
     paper: profile.paper,
     letterhead,
     logo: await inlineImage(files, profile.logoPath),

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { attempt } from '../../core/base/refusal';
-import { datesOf, termsOf, type Draft } from '../../core/billing/drafts';
+import { datesOf, termsToPrint, type Draft } from '../../core/billing/drafts';
 import type { DraftToEdit } from '../../core/billing/editing';
 import { computeFigures } from '../../core/billing/figures';
 import { useBusiness } from '../../hooks/app';
@@ -59,7 +59,7 @@ export function DraftFields({ form, editing }: DraftProps) {
           name="terms"
           label="Terms"
           kind="paragraph"
-          placeholder={termsOf({ type, terms: null }, profile) ?? undefined}
+          placeholder={termsToPrint({ type, terms: null }, profile) ?? undefined}
         />
       </More>
     </>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { OnProgress } from '../../core/billing/invoice-runs';
+import type { OnRunProgress } from '../../core/billing/invoice-runs';
 import type { Store } from '../../core/db/store';
 import { useStore } from '../../hooks/app';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -16,11 +16,11 @@ export type TrackRun = ReturnType<typeof useInvoiceRun>['track'];
 export function useInvoiceRun(doing: string) {
   const store = useStore();
   const dialog = useDialog();
-  const [step, setStep] = useState<Parameters<OnProgress>[0]>();
+  const [step, setStep] = useState<Parameters<OnRunProgress>[0]>();
 
   const liftGuard = useLeaveGuard(step !== undefined, async () => false);
 
-  async function track(batch: (store: Store, onProgress: OnProgress) => Promise<string[]>) {
+  async function track(batch: (store: Store, onProgress: OnRunProgress) => Promise<string[]>) {
     const problems = await batch(store, setStep).finally(() => setStep(undefined));
     liftGuard();
     if (problems.length)

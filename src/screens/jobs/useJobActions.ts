@@ -11,7 +11,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { setNoCharge } from '../../core/billing/to-invoice';
-import type { JobStatus, ReportKind } from '../../core/db/tables/jobs';
+import type { JobStatus, WorkReportKind } from '../../core/db/tables/jobs';
 import { isOpen } from '../../core/jobs/job-rows';
 import { nextSteps, type JobStep, type JobView } from '../../core/jobs/job-view';
 import { JOB_STATUS_LABELS, setJobStatus } from '../../core/jobs/status';
@@ -49,7 +49,7 @@ export function useJobActions(job: JobView) {
       );
     });
   const report =
-    (kind: ReportKind, command = openReport) =>
+    (kind: WorkReportKind, command = openReport) =>
     () =>
       run(async (store) => router.push(`/work-report/${await store.write(command, id, kind)}`));
   const cancel = () =>

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { counted } from '../../core/base/format';
 import { describeMinutes } from '../../core/jobs/time';
-import { REPORT_LABELS, type WorkReport } from '../../core/jobs/work-reports';
+import { WORK_REPORT_LABELS, type WorkReport } from '../../core/jobs/work-reports';
 import { useFormat } from '../../hooks/app';
 import { Badge } from '../../ui/Badge';
 import { Rows, Section } from '../../ui/Card';
@@ -23,7 +23,7 @@ export function JobReports({ reports }: { reports: WorkReport[] }) {
         {reports.map(({ id, kind, date, tasks, minutesSpent, signature, timerStartedAt }) => (
           <Row
             key={id}
-            title={REPORT_LABELS[kind]}
+            title={WORK_REPORT_LABELS[kind]}
             detail={[
               format.day(date),
               tasks.length > 0 &&

@@ -1,7 +1,12 @@
 import { useRouter } from 'expo-router';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { toReportInput, type ReportView } from '../../core/jobs/report-view';
-import { addReport, deleteReport, REPORT_LABELS, saveReport } from '../../core/jobs/work-reports';
+import {
+  addReport,
+  deleteReport,
+  saveReport,
+  WORK_REPORT_LABELS,
+} from '../../core/jobs/work-reports';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useAutosaveForm } from '../../hooks/useAutosaveForm';
 import { Banner } from '../../ui/Banner';
@@ -56,11 +61,11 @@ export function ReportEditor({ report }: { report: ReportView }) {
   );
   return (
     <Screen
-      title={REPORT_LABELS[kind]}
+      title={WORK_REPORT_LABELS[kind]}
       subtitle={`${form.state === 'unsaved' ? 'Saves as you type' : 'Saved'} · ${report.jobTitle}`}
       actions={
         <DeleteButton
-          what={REPORT_LABELS[kind].toLowerCase()}
+          what={WORK_REPORT_LABELS[kind].toLowerCase()}
           message="Its tasks, time, materials and photos go with it."
           onDelete={remove}
         />

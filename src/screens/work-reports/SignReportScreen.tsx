@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { readReportView } from '../../core/jobs/report-view';
-import { REPORT_LABELS, signReport } from '../../core/jobs/work-reports';
+import { WORK_REPORT_LABELS, signReport } from '../../core/jobs/work-reports';
 import { useRead } from '../../hooks/useRead';
 import { Screen } from '../../ui/Screen';
 import { SignatureScreen } from '../shared/SignatureScreen';
@@ -16,7 +16,7 @@ export function SignReportScreen() {
   if (!report) return <Screen title="" />;
   return (
     <SignatureScreen
-      title={`Sign the ${REPORT_LABELS[report.kind].toLowerCase()}`}
+      title={`Sign the ${WORK_REPORT_LABELS[report.kind].toLowerCase()}`}
       summary={`${AGREEMENTS[report.kind]} for “${report.jobTitle}”.`}
       signer={report.customerName}
       submitLabel="Save signature"

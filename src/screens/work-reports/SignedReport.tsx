@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SIGNATURE_BOX, type Signature } from '../../core/base/signature';
 import type { ReportView } from '../../core/jobs/report-view';
 import { describeMinutes } from '../../core/jobs/time';
-import { clearSignature, REPORT_LABELS } from '../../core/jobs/work-reports';
+import { clearSignature, WORK_REPORT_LABELS } from '../../core/jobs/work-reports';
 import { useFormat } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { Button } from '../../ui/Button';
@@ -48,7 +48,7 @@ export function SignedReport({ report, signature }: { report: ReportView; signat
   );
 
   return (
-    <Screen title={REPORT_LABELS[report.kind]} subtitle={report.jobTitle} footer={footer}>
+    <Screen title={WORK_REPORT_LABELS[report.kind]} subtitle={report.jobTitle} footer={footer}>
       <Card>
         <View accessible role="img" aria-label="Signature" style={{ height: 110 }}>
           <Drawing box={SIGNATURE_BOX} strokes={signature.strokes} />

@@ -29,7 +29,7 @@ export interface SeriesPlan extends Recurrence {
   time: WallTime | null;
 }
 
-export type ReportKind = 'workOrder' | 'serviceReport';
+export type WorkReportKind = 'workOrder' | 'serviceReport';
 
 export interface Task {
   text: string;
@@ -75,7 +75,7 @@ export interface JobTables {
   workReports: {
     id: string;
     jobId: string;
-    kind: ReportKind;
+    kind: WorkReportKind;
     /** The work order that a service report started from, and whose time and materials it took. */
     workOrderId: string | null;
     date: CalendarDate;
