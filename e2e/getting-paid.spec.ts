@@ -135,7 +135,7 @@ test('an opening balance, lump sum, credit, refund and write-off all reach the s
   await app.open(`/customer/${customerId}`);
   await app.tap('More actions', /^Add opening balance/);
   await app.fill({ 'Amount owed': '25' });
-  await app.tap('Save', 'Record payment', 'Cheque');
+  await app.tap('Save', 'Record payment', 'Check');
   await app.fill({ Amount: '100' });
   await expect(app.field('Invoice INV-0002')).toHaveValue('34.00');
   await app.fill({ 'Invoice INV-0002': '30', 'Opening balance': '4' });
@@ -183,7 +183,7 @@ test('an opening balance, lump sum, credit, refund and write-off all reach the s
   await app.seesFact('Closing balance', '$51.00');
   const { text } = await readPdf((await app.shared('Preview and share', 'Share')).bytes);
   expect(text).toMatch(
-    /INV-0002[^]*brought forward[^]*cheque[^]*CN-0001[^]*Refund[^]*Written off[^]*Balance due\s+\$51\.00/,
+    /INV-0002[^]*brought forward[^]*check[^]*CN-0001[^]*Refund[^]*Written off[^]*Balance due\s+\$51\.00/,
   );
 });
 

@@ -68,7 +68,7 @@ test('a US plumber’s month: two tax areas, and five invoices paid with one che
   await app.sees('$1,990.54', '6 unpaid invoices');
   await app.tap('Customers', /^Lou Landlord/, /^Owes/, 'Preview and share');
   await sharesPdf(app, /INV-0002\s+12 Elm[^]*INV-0006\s+7 Ash[^]*Balance due\s+\$921\.76/);
-  await app.tap('Back', /^Invoice INV-0002/, 'Record payment', 'Cheque');
+  await app.tap('Back', /^Invoice INV-0002/, 'Record payment', 'Check');
   await app.fill({ Reference: '2041' });
   await app.tap('Pay several invoices They owe another $689.02');
   await expect(app.field('Amount')).toHaveValue('921.76');
@@ -79,7 +79,7 @@ test('a US plumber’s month: two tax areas, and five invoices paid with one che
   await app.tap('Save');
   await sharesPdf(
     app,
-    /Cheque[^]*2041[^]*INV-0002 \$232\.74[^]*INV-0006 \$136\.40[^]*\$921\.76[^]*Thanks, Lou/,
+    /Check[^]*2041[^]*INV-0002 \$232\.74[^]*INV-0006 \$136\.40[^]*\$921\.76[^]*Thanks, Lou/,
   );
 
   await morning(app, '03-31');

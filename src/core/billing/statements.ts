@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import type { CalendarDate } from '../base/calendar';
+import type { Format } from '../base/format';
 import { checkPeriod, type Period } from '../base/periods';
 import type { Reader } from '../db/store';
 import type { PaymentMethod } from '../db/tables/billing';
 import { readCustomerBalance } from './document-list';
-import { ADJUSTMENT_LABELS, METHOD_LABELS } from './wording';
+import { ADJUSTMENT_LABELS, methodLabels } from './wording';
 
 interface Movement {
   id: string;
@@ -19,12 +20,12 @@ interface Movement {
   cents: number;
 }
 
-export function describeMovement({ kind, reference, method }: Movement): string {
+export function describeMovement({ kind, reference, method }: Movement, format: Format): string {
   if (kind === 'invoice') return reference ? `Invoice ${reference}` : 'Balance brought forward';
   if (kind === 'creditNote') return `Credit note ${reference}`;
   const what =
     kind === 'payment'
-      ? ['Payment', method && METHOD_LABELS[method].toLowerCase()]
+      ? ['Payment', method && methodLabels(format)[method].toLowerCase()]
       : [ADJUSTMENT_LABELS[kind]];
   return [...what, reference].filter(Boolean).join(', ');
 }

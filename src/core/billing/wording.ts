@@ -16,6 +16,10 @@ export const METHOD_LABELS: Record<PaymentMethod, string> = {
   other: 'Other',
 };
 
+/** The methods as a business's own customers spell them. */
+export const methodLabels = ({ currency }: { currency: string }) =>
+  currency === 'USD' ? { ...METHOD_LABELS, cheque: 'Check' } : METHOD_LABELS;
+
 export const ADJUSTMENT_LABELS = {
   refund: 'Refund',
   writeOff: 'Written off',

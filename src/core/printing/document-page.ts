@@ -6,7 +6,7 @@ import { readDocument, readDocumentHead, type Document } from '../billing/docume
 import { datesOf, termsToPrint, toDraft } from '../billing/drafts';
 import { rowsAboveTotal, rowsBelowTotal, type FigureRow } from '../billing/figures';
 import { readLetterhead, titleOf } from '../billing/sealing';
-import { documentName, METHOD_LABELS, standingOf, type Standing } from '../billing/wording';
+import { documentName, methodLabels, standingOf, type Standing } from '../billing/wording';
 import type { Reader } from '../db/store';
 import type { Line } from '../db/tables/pricing';
 import { lineCents } from '../pricing/lines';
@@ -59,7 +59,7 @@ export async function readDocumentPage(r: Reader, files: Files, id: string): Pro
       ['Credits invoice', await numberOf(document.creditedInvoiceId)],
       ['Replaces', await numberOf(document.correctsId)],
       ['Paid on', paid && format.date(paid.date)],
-      ['Method', paid && METHOD_LABELS[paid.method]],
+      ['Method', paid && methodLabels(format)[paid.method]],
       ['Reference', paid?.reference],
     ],
     body: html`${paid ? paidTable(document, format) : lineTable(document, format)}

@@ -20,7 +20,7 @@ export async function readStatementPage(
   const letterhead = await readLetterhead(r, profile, 'Statement', { customerId });
   const { openingCents, entries, closingCents } = await readStatement(r, customerId, period);
   const details = (entry: (typeof entries)[number]) =>
-    html`${describeMovement(entry)}
+    html`${describeMovement(entry, format)}
     ${entry.siteAddress !== letterhead.to.address && paragraph(entry.siteAddress?.split('\n')[0], 'muted')}`;
   const row = (date: string, what: string | Html, cents: number | null, balanceCents: number) =>
     html`<tr>

@@ -1,5 +1,5 @@
 import type { DocumentView } from '../../core/billing/document-view';
-import { METHOD_LABELS } from '../../core/billing/wording';
+import { methodLabels } from '../../core/billing/wording';
 import { useFormat } from '../../hooks/app';
 import { Card, Section } from '../../ui/Card';
 import { Fact } from '../../ui/Row';
@@ -27,7 +27,7 @@ export function DocumentDetails({ document }: { document: DocumentView }) {
         <Fact label="Date of supply" value={supplyDate && format.date(supplyDate)} />
         <Fact label="Site" value={document.siteAddress} />
         <Fact label="Reference" value={document.orderReference ?? paid?.reference} />
-        <Fact label="Method" value={paid && METHOD_LABELS[paid.method]} />
+        <Fact label="Method" value={paid && methodLabels(format)[paid.method]} />
         <Fact
           label="Signed by"
           value={signature && `${signature.signer}, ${format.moment(signature.signedAt)}`}

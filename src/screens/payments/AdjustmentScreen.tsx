@@ -5,7 +5,7 @@ import {
   type AdjustmentInput,
 } from '../../core/billing/adjustments';
 import { readDocumentHead, type DocumentHead } from '../../core/billing/documents';
-import { documentName, METHOD_LABELS } from '../../core/billing/wording';
+import { documentName, methodLabels } from '../../core/billing/wording';
 import { useBusiness } from '../../hooks/app';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
@@ -30,7 +30,7 @@ export function AdjustmentScreen() {
 }
 
 function AdjustmentForm({ invoice, kind }: { invoice: DocumentHead; kind: Kind }) {
-  const { today } = useBusiness();
+  const { today, format } = useBusiness();
   const initial: AdjustmentInput = {
     invoiceId: invoice.id,
     kind,
@@ -50,7 +50,12 @@ function AdjustmentForm({ invoice, kind }: { invoice: DocumentHead; kind: Kind }
         hint={WORDING[kind].hint}
       />
       {kind === 'refund' && (
-        <FormChoice form={form} name="method" label="Method" options={optionsFrom(METHOD_LABELS)} />
+        <FormChoice
+          form={form}
+          name="method"
+          label="Method"
+          options={optionsFrom(methodLabels(format))}
+        />
       )}
       <FormDate form={form} name="date" label="Date" max={today} />
       <FormText form={form} name="note" label="Note" />

@@ -1,6 +1,6 @@
 import type { FieldPath } from 'react-hook-form';
 import type { PaymentInput } from '../../core/billing/payments';
-import { METHOD_LABELS } from '../../core/billing/wording';
+import { methodLabels } from '../../core/billing/wording';
 import { useBusiness } from '../../hooks/app';
 import type { Form } from '../../hooks/useFormValues';
 import { optionsFrom } from '../../ui/Choice';
@@ -10,11 +10,11 @@ type Paid = Pick<PaymentInput, 'method' | 'date' | 'reference'>;
 
 /** How and when a payment came, on one invoice or several. */
 export function PaidFields<Values extends Paid>({ form }: { form: Form<Values> }) {
-  const { today } = useBusiness();
+  const { today, format } = useBusiness();
   const bind = (name: keyof Paid) => ({ form, name: name as FieldPath<Values> });
   return (
     <>
-      <FormChoice {...bind('method')} label="Method" options={optionsFrom(METHOD_LABELS)} />
+      <FormChoice {...bind('method')} label="Method" options={optionsFrom(methodLabels(format))} />
       <FormDate {...bind('date')} label="Date" max={today} />
       <FormText {...bind('reference')} label="Reference" />
     </>

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { PaymentSummary } from '../../core/billing/payments';
-import { METHOD_LABELS } from '../../core/billing/wording';
+import { methodLabels } from '../../core/billing/wording';
 import { useFormat } from '../../hooks/app';
 import { Row } from '../../ui/Row';
 
@@ -13,7 +13,7 @@ export function PaymentRow({
   const format = useFormat();
   return (
     <Row
-      title={METHOD_LABELS[payment.method]}
+      title={methodLabels(format)[payment.method]}
       detail={[format.date(payment.date), payment.reference]}
       value={format.money(payment.amountCents)}
       onPress={() => router.push(`/payment/${payment.id}`)}

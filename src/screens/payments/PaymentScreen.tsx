@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import { deletePayment, readPayment } from '../../core/billing/payments';
-import { METHOD_LABELS } from '../../core/billing/wording';
+import { methodLabels } from '../../core/billing/wording';
 import { useFormat } from '../../hooks/app';
 import { useRead } from '../../hooks/useRead';
 import { Button } from '../../ui/Button';
@@ -46,7 +46,7 @@ export function PaymentScreen() {
       <Stack gap="xs">
         <Text variant="figure">{format.money(payment.amountCents)}</Text>
         <Text variant="caption">
-          {[METHOD_LABELS[payment.method], format.date(payment.date), payment.reference]
+          {[methodLabels(format)[payment.method], format.date(payment.date), payment.reference]
             .filter(Boolean)
             .join(' · ')}
         </Text>

@@ -50,7 +50,7 @@ export function StatementScreen() {
         pages={{ items: statement?.entries }}
         renderRow={(entry) => (
           <Row
-            title={describeMovement(entry)}
+            title={describeMovement(entry, format)}
             detail={[format.date(entry.date), entry.siteAddress?.split('\n')[0]]}
             value={format.money(entry.cents)}
             badge={<Text variant="caption">{format.balance(entry.balanceCents)}</Text>}
