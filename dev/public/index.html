@@ -24,6 +24,12 @@
         field-sizing: content;
       }
 
+      /* A covered screen keeps its size, as on a phone. With none, its list would draw every row. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* On a desktop, show the app at a phone's width. A touch device uses its whole screen. */
       @media (pointer: fine) and (min-width: 500px) {
         html {

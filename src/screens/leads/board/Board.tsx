@@ -1,11 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { readStageTotals } from '../../../core/contacts/lead-list';
 import { LEAD_STAGES } from '../../../core/db/tables/contacts';
 import { useRead } from '../../../hooks/useRead';
 import { useLeadSteps } from '../useLeadSteps';
 import { Column } from './Column';
-import { BOARD_MARGIN, COLUMN_GAP } from './geometry';
+import { BOARD_MARGIN, COLUMN_GAP, COLUMN_WIDTH } from './geometry';
 import { FloatingCard } from './LeadCard';
 import { useCardDrag } from './useCardDrag';
 
@@ -18,6 +19,10 @@ export function Board() {
   const { move, askStage } = useLeadSteps();
   const { frameRef, scrollerRef, measure, scrolledTo, handlers, position, lifted, target } =
     useCardDrag(move);
+  // Cards are drawn only in the columns that have come into view.
+  const { width } = useWindowDimensions();
+  const columnsUpTo = (x: number) => Math.ceil((x + width) / (COLUMN_WIDTH + COLUMN_GAP));
+  const [reached, setReached] = useState(0);
   const underFinger = useAnimatedStyle(() => ({
     transform: [{ translateX: position.get().x }, { translateY: position.get().y }],
   }));
@@ -28,15 +33,19 @@ export function Board() {
         ref={scrollerRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onScroll={({ nativeEvent }) => scrolledTo(nativeEvent.contentOffset.x)}
+        onScroll={({ nativeEvent }) => {
+          scrolledTo(nativeEvent.contentOffset.x);
+          setReached(Math.max(reached, columnsUpTo(nativeEvent.contentOffset.x)));
+        }}
         scrollEventThrottle={16}
         contentContainerStyle={styles.columns}
       >
-        {LEAD_STAGES.map((stage) => (
+        {LEAD_STAGES.map((stage, index) => (
           <Column
             key={stage}
             stage={stage}
             total={totals?.find((total) => total.stage === stage)}
+            isReached={index < Math.max(reached, columnsUpTo(0))}
             isTarget={stage === target}
             liftedId={lifted?.id}
             drag={handlers}

@@ -15,10 +15,11 @@ interface ColumnProps extends CardActions {
   total: { count: number; valueCents: number } | undefined;
   /** A card is being held over it. */
   isTarget: boolean;
+  isReached: boolean;
   liftedId: string | undefined;
 }
 
-export function Column({ stage, total, isTarget, liftedId, ...actions }: ColumnProps) {
+export function Column({ stage, total, isTarget, isReached, liftedId, ...actions }: ColumnProps) {
   const format = useFormat();
   const { sunken, accent, accentSoft } = useColors();
   const { items, loadMore } = usePages(listLeads, { stage });
@@ -37,7 +38,7 @@ export function Column({ stage, total, isTarget, liftedId, ...actions }: ColumnP
         </Text>
       </View>
       <FlashList
-        data={items}
+        data={isReached ? items : undefined}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <LeadCard lead={item} isLifted={item.id === liftedId} {...actions} />
