@@ -13,6 +13,12 @@ export function Card({ children }: { children: ReactNode }) {
   );
 }
 
+/** One row of `Rows`, for a child that draws several. */
+export function Ruled({ isFirst, children }: { isFirst: boolean; children: ReactNode }) {
+  const { border } = useColors();
+  return <View style={!isFirst && { borderTopWidth: 1, borderColor: border }}>{children}</View>;
+}
+
 /** A card of rows with a rule between each. With no rows, it draws nothing. */
 export function Rows({ children }: { children: ReactNode }) {
   const { card, border } = useColors();
@@ -21,9 +27,9 @@ export function Rows({ children }: { children: ReactNode }) {
   return (
     <View style={[styles.card, { backgroundColor: card, borderColor: border }]}>
       {rows.map((row, index) => (
-        <View key={row.key} style={index > 0 && { borderTopWidth: 1, borderColor: border }}>
+        <Ruled key={row.key} isFirst={index === 0}>
           {row}
-        </View>
+        </Ruled>
       ))}
     </View>
   );

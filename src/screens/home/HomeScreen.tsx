@@ -42,7 +42,7 @@ export function HomeScreen() {
       footer={<Button kind="main" icon={Plus} label="New" onPress={quickAdd} />}
     >
       <OwedCard />
-      <DayJobs day={today} title="Today’s jobs" empty="No jobs today" />
+      <DayJobs day={today} title="Today’s jobs" empty="No jobs today" limit={5} />
       <OtherDaysJobs show="InProgress" />
       <DueFollowUps />
       <OtherDaysJobs show="Late" />

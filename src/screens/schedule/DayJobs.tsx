@@ -1,5 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
 import type { CalendarDate } from '../../core/base/calendar';
 import { isDue } from '../../core/jobs/completing';
 import { isOpen } from '../../core/jobs/job-rows';
@@ -19,10 +21,13 @@ interface DayJobsProps {
   title: string;
   /** What to say when there are none. */
   empty: string;
+  /** On a day with more than this many, only the next few are listed until the rest are asked for. */
+  limit?: number;
 }
 
 /** One day's work in order, projected visits included. */
-export function DayJobs({ day, title, empty }: DayJobsProps) {
+export function DayJobs({ day, title, empty, limit = Infinity }: DayJobsProps) {
+  const [showsAll, setShowsAll] = useState(false);
   const visits = useRead(readDay, day);
   const { open } = useVisitActions();
   const { today } = useBusiness();
@@ -30,12 +35,21 @@ export function DayJobs({ day, title, empty }: DayJobsProps) {
   if (!visits) return null;
   const due = visits.filter((visit) => isDue(visit, today));
   const toDo = visits.filter(isOpen).length;
+  const shown = showsAll || visits.length <= limit ? visits : visits.filter(isOpen).slice(0, limit);
   return (
     <Section title={title} action={toDo > 0 && <MoveDayButton day={day} count={toDo} />}>
       <Rows>
-        {visits.map((visit) => (
+        {shown.map((visit) => (
           <VisitRow key={visit.id} visit={visit} onPress={() => open(visit)} />
         ))}
+        {shown.length < visits.length && (
+          <Row
+            icon={ChevronDown}
+            ink="accent"
+            title={`Show all ${visits.length}`}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
         {due.length > 1 && (
           <Row
             icon={CheckCheck}

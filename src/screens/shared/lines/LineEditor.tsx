@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useFormState, type FieldPath } from 'react-hook-form';
 import { attempt, Refusal } from '../../../core/base/refusal';
 import { validate } from '../../../core/base/validation';
@@ -11,7 +11,7 @@ import { Rows, Section } from '../../../ui/Card';
 import { FieldError } from '../../../ui/Field';
 import { Row } from '../../../ui/Row';
 import { useField } from '../form/fields';
-import { LineRow } from './LineRow';
+import { ClosedLines } from './ClosedLines';
 import { OpenLine } from './OpenLine';
 import { useStartingRate } from './useStartingRate';
 
@@ -71,29 +71,36 @@ export function LineEditor<Values extends WithLines>({
     onChange(next);
   }
 
+  const { index } = open;
+  const line = lines[index];
+  const before = line ? lines.slice(0, index) : lines;
+  const after = line ? lines.slice(index + 1) : [];
+
   return (
     <Section title="Lines">
       <Rows>
-        {lines.map((line, index) =>
-          index === open.index ? (
-            <OpenLine
-              key={`open ${index}`}
-              line={line}
-              errors={errors.lines?.[index]}
-              customerId={customerId}
-              pricesIncludeTax={pricesIncludeTax}
-              autoFocus={open.isNew}
-              canMove={{ up: index > 0, down: index < lines.length - 1 }}
-              onChange={(changed) => place(index, changed)}
-              onMove={(by) => openLine(index + by) && place(index + by, line)}
-              onRemove={() => {
-                place(index);
-                setOpen({ index: -1, isNew: false });
-              }}
-            />
-          ) : (
-            <ClosedLine key={index} {...line} index={index} onOpen={openLine} />
-          ),
+        {before.length > 0 && (
+          <ClosedLines key="before" lines={before} first={0} onOpen={openLine} />
+        )}
+        {line && (
+          <OpenLine
+            key={`open ${index}`}
+            line={line}
+            errors={errors.lines?.[index]}
+            customerId={customerId}
+            pricesIncludeTax={pricesIncludeTax}
+            autoFocus={open.isNew}
+            canMove={{ up: index > 0, down: index < lines.length - 1 }}
+            onChange={(changed) => place(index, changed)}
+            onMove={(by) => openLine(index + by) && place(index + by, line)}
+            onRemove={() => {
+              place(index);
+              setOpen({ index: -1, isNew: false });
+            }}
+          />
+        )}
+        {after.length > 0 && (
+          <ClosedLines key="after" lines={after} first={index + 1} onOpen={openLine} />
         )}
         <Row icon={Plus} ink="accent" title="Add line" onPress={add} />
       </Rows>
@@ -101,11 +108,3 @@ export function LineEditor<Values extends WithLines>({
     </Section>
   );
 }
-
-const ClosedLine = memo(function ClosedLine({
-  index,
-  onOpen,
-  ...line
-}: Line & { index: number; onOpen: (index: number) => void }) {
-  return <LineRow line={line} onPress={() => onOpen(index)} />;
-});
