@@ -7,8 +7,7 @@ import { screensOf } from '../testing/screens';
 
 /** With no options, redraws the manual's pictures from the demo book. */
 
-const IN_THE_MANUAL =
-  'home|pipeline|customer|jobs|job|work-report|invoice|preview|sales-report|backup';
+const IN_THE_MANUAL = 'home|pipeline|customer|jobs|job|work-report|invoice|preview|sales-report';
 
 const { values: options } = parseArgs({
   options: {
