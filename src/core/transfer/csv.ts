@@ -26,6 +26,14 @@ const written = (cell: Cell) => (typeof cell === 'string' ? guardFormula(cell) :
 // Excel splits on semicolons in much of Europe, where an unquoted `a;=b` would start a formula.
 const needsQuotes = (text: unknown) => typeof text === 'string' && /[;\t]/.test(text);
 
+const NESTED = { delimiter: ' | ', newline: '\n' } as const;
+
+/** A small table inside one cell, a row to a line: `Labour | 2 | 50.00`. */
+export const nest = (rows: string[][]) =>
+  Papa.unparse(rows, { ...NESTED, quotes: (text: string) => text.includes('|') });
+
+export const unnest = (cell: string) => Papa.parse<string[]>(cell, NESTED).data;
+
 /** Without it, Excel reads UTF-8 as the Windows code page. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 

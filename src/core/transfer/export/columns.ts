@@ -43,13 +43,14 @@ export const labelled = (sql: string, labels: Record<string, string>) =>
   worked(sql, (key: string) => labels[key] ?? key);
 
 /** `current` follows a rate through its edits, for work that has not been billed yet. */
-export const taxRate = (sql: string, which?: 'current') =>
-  worked(sql, (id: string, { rates, format }) =>
-    rateLabel(
-      rates.find((rate) => rate.id === (which ? currentRateId(rates, id) : id)),
-      format,
-    ),
+export const taxLabel = (id: string | null, { rates, format }: Context, which?: 'current') =>
+  rateLabel(
+    rates.find((rate) => rate.id === (which ? currentRateId(rates, id) : id)),
+    format,
   );
+
+export const taxRate = (sql: string, which?: 'current') =>
+  worked(sql, (id: string, context) => taxLabel(id, context, which));
 
 export const lookUp = (table: keyof Schema, column: string, id: string) =>
   `(select ${column} from ${table} where id = ${id})`;

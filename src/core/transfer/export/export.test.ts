@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { readEveryRow } from '../../../../testing/contents';
 import { fillBook } from '../../../../testing/full-book';
 import { planFile } from '../../../../testing/imports';
+import { addJob } from '../../../../testing/jobs';
 import { nodeDevice } from '../../../../testing/node-device';
 import { openBookOnDisk, temporaryFolder } from '../../../../testing/phones';
 import { openStore } from '../../db/store';
@@ -94,9 +95,10 @@ test('formulas stay text, and negative amounts stay numbers', () => {
 });
 
 /** Ids are new, and these columns come from records that are not imported. */
-const NOT_CARRIED = /^ID$|(Customer|Campaign|Series) ID|Converted to|Balance|Invoiced/;
+const NOT_CARRIED = /^ID$|(Customer|Campaign|Job|Series) ID|Converted to|Balance|Invoiced/;
 
-async function expectRoundTrip(book, sheets: Record<string, string>) {
+/** Imports the first sheet named for each kind, and compares all that are named. */
+async function expectRoundTrip(book, sheets: Record<string, string[]>) {
   const fresh = await openBookOnDisk({ now: '2028-01-01T09:00' });
   const carried = async (from, name) =>
     (await rowsOf(from, name)).map((row) =>
@@ -104,11 +106,11 @@ async function expectRoundTrip(book, sheets: Record<string, string>) {
         ([heading]) => heading !== 'Updated' && !NOT_CARRIED.test(heading),
       ),
     );
-  for (const [kind, name] of Object.entries(sheets)) {
-    const plan = await planFile(fresh, kind, await exported(book, name));
+  for (const [kind, names] of Object.entries(sheets)) {
+    const plan = await planFile(fresh, kind, await exported(book, names[0]));
     expect(plan.skipped).toEqual([]);
     await fresh.write(plan.save, true);
-    expect(await carried(fresh, name)).toEqual(await carried(book, name));
+    for (const name of names) expect(await carried(fresh, name)).toEqual(await carried(book, name));
   }
 }
 
@@ -123,22 +125,29 @@ test('export then import returns the same records', async () => {
   await book.write(setArchived, { leadId }, true);
   await book.write(setArchived, { jobId }, true);
   await expectRoundTrip(book, {
-    campaign: 'Campaigns',
-    customer: 'Customers',
-    lead: 'Leads',
-    job: 'Jobs',
-    price: 'Price list',
+    campaign: ['Campaigns'],
+    customer: ['Customers'],
+    lead: ['Leads'],
+    job: ['Jobs', 'Job lines'],
+    price: ['Price list'],
   });
 });
 
 test('any text survives the round trip, over several pages', async () => {
   const book = await openBookOnDisk();
-  const awkward = fc.constantFrom(...`'"=+-@,;|\t\n aé😀`, '="1"', 'Total ', '# ');
+  const awkward = fc.constantFrom(...`'"=+-@,;|\t\n aé😀`, '="1"', 'Total ', '# ', ' | ');
   const texts = await fc.sample(
     fc.string({ unit: awkward, minLength: 1 }).filter((text) => text.trim() !== ''),
     { seed: 6, numRuns: 600 },
   );
   for (const text of texts)
     await book.customer(text, { company: text, billingAddress: text, notes: text });
-  await expectRoundTrip(book, { customer: 'Customers' });
+  const lines = texts.slice(0, 100).map((description, index) => ({
+    description,
+    quantityMilli: 1 + index * 125,
+    unitCents: index * 12345,
+    taxRateId: index % 2 ? book.tax : null,
+  }));
+  await addJob(book, { customerId: await book.customer(), lines, pricesIncludeTax: true });
+  await expectRoundTrip(book, { customer: ['Customers'], job: ['Jobs', 'Job lines'] });
 });

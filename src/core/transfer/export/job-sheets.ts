@@ -1,6 +1,11 @@
+import { fixedDecimal, shortDecimal } from '../../base/decimal';
+import { QUANTITY_DECIMALS } from '../../base/money';
 import type { Material, Recurrence, Task } from '../../db/tables/jobs';
+import type { Line } from '../../db/tables/pricing';
 import { describeRecurrence } from '../../jobs/recurrence';
 import { JOB_STATUS_LABELS } from '../../jobs/status';
+import { LINE_COLUMNS } from '../../pricing/lines';
+import { nest } from '../csv';
 import {
   count,
   customer,
@@ -12,6 +17,7 @@ import {
   named,
   SIGNATURE,
   tagList,
+  taxLabel,
   taxRate,
   yesNo,
   type Sheet,
@@ -22,6 +28,21 @@ const JOB_CUSTOMER = customer(lookUp('jobs', 'customerId', 't.jobId'));
 /** Only a series' last stored visit shows its rule, so that importing the file starts one series. */
 const ofLastVisit = (sql: string) => `iif(plan is null or exists (select 1 from jobs
   where seriesKey = t.seriesKey and visitNumber > t.visitNumber and status <> 'Cancelled'), null, ${sql})`;
+
+/** Repeats "Job lines" in one cell, so that importing the jobs brings their prices too. */
+const LINES = fromJsonOf(
+  `(select json_group_array(json_object(${LINE_COLUMNS.map((name) => `'${name}', ${name}`).join()})
+    order by position) from jobLines where jobId = t.id)`,
+  (lines: Line[], context) =>
+    nest(
+      lines.map((line) => [
+        line.description,
+        shortDecimal(line.quantityMilli, QUANTITY_DECIMALS),
+        fixedDecimal(line.unitCents, context.format.decimals),
+        taxLabel(line.taxRateId, context, 'current'),
+      ]),
+    ),
+);
 
 export const JOB_SHEETS: Sheet[] = [
   {
@@ -43,6 +64,8 @@ export const JOB_SHEETS: Sheet[] = [
       ),
       'Repeats until': ofLastVisit("plan ->> 'until'"),
       'Series ID': 'seriesKey',
+      Lines: LINES,
+      'Lines include tax': yesNo('pricesIncludeTax'),
       Notes: 'notes',
       Tags: tagList('jobId'),
       Invoiced: yesNo('billed'),

@@ -23,8 +23,8 @@ export interface Importer<Draft> {
   reader: (fields: Fields, business: Business) => (row: Row) => Draft;
   /** Two rows are duplicates when any key of theirs is equal and not null. */
   keysOf: (draft: Draft) => Record<string, string | null>;
-  /** For each draft, the words that say which saved record it repeats, if any. */
-  findSaved: (r: Reader, drafts: Draft[]) => Promise<(string | undefined)[]>;
+  /** For each draft, the words that say which saved record it repeats, or why it is skipped. */
+  findSaved: (r: Reader, drafts: Draft[]) => Promise<(string | Refusal | undefined)[]>;
   describe: (draft: Draft, format: Format) => { title: string; detail: (string | null)[] };
   save: (w: Writer, drafts: Draft[]) => Promise<void>;
 }

@@ -48,3 +48,48 @@ test('a price that its tax takes past the limit is skipped, as the form would re
   const plan = await planFile(await openBook(), 'job', 'Client,Title,Total\nAnn,Mow,9999999999.99');
   expect(plan.skipped).toEqual([{ row: 2, why: expect.stringContaining('too large') }]);
 });
+
+const owners = (book) =>
+  book.read(({ db }) =>
+    db
+      .selectFrom('jobs')
+      .innerJoin('customers', 'customers.id', 'customerId')
+      .select(['title', 'email'])
+      .orderBy('jobs.id')
+      .execute(),
+  );
+
+test('two people of one name each keep their own jobs', async () => {
+  const book = await openBook();
+  await book.customer('Sam Sample', { email: 'saved@example.com' });
+  const file = `Client,Email,Title
+Sam Sample,north@example.com,Mow
+Sam Sample,south@example.com,Hedge
+sam sample,North@example.com,Gate
+S. Sample,saved@example.com,Path`;
+  await importedInto(book, file);
+  expect(await owners(book)).toEqual([
+    { title: 'Mow', email: 'north@example.com' },
+    { title: 'Hedge', email: 'south@example.com' },
+    { title: 'Gate', email: 'north@example.com' },
+    { title: 'Path', email: 'saved@example.com' },
+  ]);
+});
+
+test('a name that two customers share is skipped, not guessed', async () => {
+  const book = await openBook();
+  await book.customer('Sam Sample', { email: 'north@example.com' });
+  await book.customer('Sam Sample', { email: 'south@example.com' });
+  await book.customer('Ann Sample', { email: 'ann@example.com' });
+  const file = `Client,Email,Title
+Sam Sample,,Mow
+Sam Sample,south@example.com,Hedge
+Ann Sample,,Gate`;
+  const plan = await planFile(book, 'job', file);
+  expect(plan.skipped).toEqual([{ row: 2, why: expect.stringContaining('More than one') }]);
+  await book.write(plan.save, true);
+  expect(await owners(book)).toEqual([
+    { title: 'Hedge', email: 'south@example.com' },
+    { title: 'Gate', email: 'ann@example.com' },
+  ]);
+});

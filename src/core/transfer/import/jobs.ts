@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { sumBy } from '../../base/money';
 import { found, refuse } from '../../base/refusal';
 import type { Provenance } from '../../contacts/contact-fields';
 import { customerSchema, type ValidCustomer } from '../../contacts/customers';
@@ -7,7 +8,7 @@ import type { JobStatus } from '../../db/tables/jobs';
 import { updateJob } from '../../jobs/job-rows';
 import { insertJobs, jobSchema } from '../../jobs/jobs';
 import { JOB_STATUS_LABELS } from '../../jobs/status';
-import { singleLine } from '../../pricing/lines';
+import { lineCents } from '../../pricing/lines';
 import { computeTotals } from '../../pricing/totals';
 import { fold } from '../../search/words';
 import { addressReader } from './addresses';
@@ -15,9 +16,9 @@ import { PERSON_ROLES } from './contacts';
 import { lines, provenanceOf, type Fields } from './fields';
 import { checked, type Importer } from './importer';
 import { ensureCustomers, findCustomers } from './job-customers';
+import { pricingReader } from './job-lines';
 import { saveTags, tagsOf } from './labels';
 import { personReader } from './people';
-import { includesTaxByHeading } from './prices';
 import { scheduleOf } from './schedules';
 import type { Row } from './table';
 
@@ -76,11 +77,11 @@ export const jobs: Importer<JobDraft> = {
     'archived',
   ],
 
-  reader(fields, { profile, rates }) {
+  reader(fields, business) {
     const personOf = personReader(fields);
     const siteOf = addressReader(fields, 'site');
     const billingOf = addressReader(fields, 'billing');
-    const pricesIncludeTax = includesTaxByHeading(fields) ?? profile.pricesIncludeTax;
+    const pricingOf = pricingReader(fields, business);
     return (row) => {
       const { spare, ...person } = personOf(row);
       if (!person.name) refuse('A job needs a customer’s name.');
@@ -89,26 +90,23 @@ export const jobs: Importer<JobDraft> = {
       if (!title) refuse('A job needs a title or a description.');
       const { status, ...billing } = progressOf(fields, row);
       const unknownStatus = !status && fields.value(row, 'status');
-      const price = fields.amount(row);
-      const priced = {
-        lines: price ? [singleLine(title, price, profile.defaultTaxRateId)] : [],
-        pricesIncludeTax,
-      };
-      if (price && price > 0) computeTotals(priced, rates);
       const names = [person.name, person.company];
+      const priced = pricingOf(row, title);
+      const job = checked(ownFields, {
+        title,
+        status,
+        ...scheduleOf(fields, row, status),
+        siteAddress: siteOf(row, names),
+        notes: lines(
+          description !== title && description,
+          fields.value(row, 'notes', '\n'),
+          unknownStatus && `Status: ${unknownStatus}`,
+        ),
+        ...priced,
+      });
+      if (priced.lines.length > 0) computeTotals(priced, business.rates);
       return {
-        job: checked(ownFields, {
-          title,
-          status,
-          ...scheduleOf(fields, row, status),
-          siteAddress: siteOf(row, names),
-          notes: lines(
-            description !== title && description,
-            fields.value(row, 'notes', '\n'),
-            unknownStatus && `Status: ${unknownStatus}`,
-          ),
-          ...priced,
-        }),
+        job,
         customer: checked(customerSchema, {
           ...person,
           billingAddress: billingOf(row, names),
@@ -126,22 +124,21 @@ export const jobs: Importer<JobDraft> = {
   }),
 
   async findSaved(r, drafts) {
-    const customerIds = await findCustomers(r, drafts);
+    const customers = await findCustomers(r, drafts);
     const saved = await r.db
       .selectFrom('jobs')
       .select(['customerId', 'title', 'scheduledOn', 'scheduledTime', 'siteAddress'])
       .where(
         'customerId',
         'in',
-        customerIds.filter((id) => id !== undefined),
+        customers.flatMap(({ id }) => id ?? []),
       )
       .execute();
     const keys = new Set(saved.map((job) => visitKey(job.customerId, job)));
-    return drafts.map(({ job }, index) =>
-      keys.has(visitKey(customerIds[index] ?? '', job))
-        ? 'This customer already has this job'
-        : undefined,
-    );
+    return drafts.map(({ job }, index) => {
+      const { id = '', doubt } = customers[index] ?? {};
+      return keys.has(visitKey(id, job)) ? 'This customer already has this job' : doubt;
+    });
   },
 
   describe: ({ job, customer }, format) => ({
@@ -151,7 +148,7 @@ export const jobs: Importer<JobDraft> = {
       job.scheduledOn && format.date(job.scheduledOn),
       job.scheduledTime && format.time(job.scheduledTime),
       job.status ? JOB_STATUS_LABELS[job.status] : null,
-      job.lines[0] ? format.money(job.lines[0].unitCents) : null,
+      job.lines.length > 0 ? format.money(sumBy(job.lines, lineCents)) : null,
     ],
   }),
 

@@ -89,11 +89,9 @@ export async function planWith<Draft>(
         fresh.map(({ draft }) => draft),
       );
       fresh.forEach(({ row, draft }, index) => {
-        entries.push({
-          row,
-          draft,
-          duplicate: saved[index] ?? findRepeat(importer.keysOf(draft), row),
-        });
+        const duplicate = saved[index] ?? findRepeat(importer.keysOf(draft), row);
+        if (duplicate instanceof Refusal) skipped.push({ row, why: duplicate.message });
+        else entries.push({ row, draft, duplicate });
       });
     },
   );
@@ -103,7 +101,7 @@ export async function planWith<Draft>(
     mapping,
     doubts,
     needsAnswer,
-    skipped,
+    skipped: skipped.sort((a, b) => a.row - b.row),
     entries: entries.map((entry) =>
       Object.assign(entry, { describe: () => importer.describe(entry.draft, format) }),
     ),

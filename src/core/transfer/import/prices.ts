@@ -15,7 +15,7 @@ const UNTAXED =
   /^(?:no|n|false|none|non|no(?:n|t)?(?:tax|vat|gst)(?:able)?|(?:tax)?exempt|(?:tax|gst)free)$/;
 
 /** A tax cell may say yes or no, name one of the business's rates, or give its percentage. */
-function rateNamed(written: string, { profile, rates, format }: Business): string | null {
+export function rateNamed(written: string, { profile, rates, format }: Business): string | null {
   const current = rates.filter(({ retired }) => !retired);
   const percent = parseDecimal(
     /\d+([.,]\d+)?/.exec(written)?.[0].replace(',', '.') ?? '',
@@ -29,11 +29,7 @@ function rateNamed(written: string, { profile, rates, format }: Business): strin
   if (rate) return rate.id;
   if (ppm === 0 || UNTAXED.test(squash(written))) return null;
   if (TAXED.test(squash(written)) && !written.includes('%')) return profile.defaultTaxRateId;
-  return unreadable(
-    'tax',
-    written,
-    'You have no such rate. Add it in Settings, or leave this column out.',
-  );
+  return unreadable('tax', written, 'You have no such rate. Add it in Settings first.');
 }
 
 /** What a heading such as "Price inc. VAT" says about its amounts, if anything. */
