@@ -15,7 +15,10 @@ test('check 11: a deleted customer returns from a downloaded backup, and a snaps
   await app.sees('Your last 9 days of work are only on this phone.');
   const backup = await app.shared('Back up', 'Back up now', 'Share');
   expect(backup.name).toMatch(/^Sample Plumbing backup 2027-03-10 \d{6}\.zip$/);
-  await app.tap('Back');
+  // The share may have been cancelled, so Home asks until the owner says that the file arrived.
+  await app.shared('Back', 'Back up', 'Back up now', 'Share');
+  await app.tap('Yes, it arrived');
+  await app.sees('Owed to you');
   await expect(app.control('Back up')).toHaveCount(0);
 
   await app.tap('Customers', /Dana Sample/, 'More actions', /^Delete/, /^Delete/);

@@ -7,7 +7,7 @@ import { Refusal, refuse } from '../base/refusal';
 import { newScratchFolder } from '../base/scratch';
 import type { Files } from '../base/services/files';
 import { isSound, withCopy } from '../db/copies';
-import type { Store } from '../db/store';
+import type { Store, Writer } from '../db/store';
 import { extractChecked, inBatches, readManifest, sizeOf } from './archive';
 import { DATABASE_NAME, FORMAT, MANIFEST_NAME, type Manifest } from './manifest';
 import { requireSpace } from './space';
@@ -100,15 +100,13 @@ async function verify(device: Device, archive: string, folder: string, onProgres
   }
 }
 
-/** Gets a backup off the phone, which is when it starts to count. False when cancelled. */
-export async function sendBackup(
-  device: Device,
-  store: Store,
-  { path, manifest }: Backup,
-  to: 'share' | 'folder',
-): Promise<boolean> {
-  if (to === 'share') await device.share(path, 'application/zip');
-  else if (!(await device.files.copyOut(path))) return false;
-  await store.write((w) => markBackedUp(w.db, manifest.createdAt));
-  return true;
+/** A phone cannot tell a cancelled share from a finished one, so only the owner can confirm it. */
+export const confirmKept = (w: Writer, { manifest }: Backup) =>
+  markBackedUp(w.db, manifest.createdAt);
+
+/** False when the owner picks no folder. */
+export async function saveToFolder(device: Device, store: Store, backup: Backup) {
+  const isSaved = await device.files.copyOut(backup.path);
+  if (isSaved) await store.write(confirmKept, backup);
+  return isSaved;
 }

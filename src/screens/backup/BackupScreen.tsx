@@ -1,7 +1,7 @@
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { createBackup, sendBackup, type Backup } from '../../core/backup/backup';
+import { confirmKept, createBackup, saveToFolder, type Backup } from '../../core/backup/backup';
 import { sizeLabel } from '../../core/backup/space';
 import { readBackupStatus } from '../../core/backup/status';
 import { counted } from '../../core/base/format';
@@ -15,7 +15,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Progress } from '../../ui/Progress';
 import { Fact } from '../../ui/Row';
-import { Screen } from '../../ui/Screen';
+import { Screen, useGoBack } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
 import { BookCard } from './BookCard';
@@ -70,14 +70,33 @@ function ReadyBackup({ backup }: { backup: Backup }) {
   const format = useFormat();
   const toast = useToast();
   const { run, pending } = useAction();
+  const goBack = useGoBack();
+  const [wasShared, setWasShared] = useState(false);
   const { createdAt, entries, missing } = backup.manifest;
 
-  const share = () => run((store) => sendBackup(device, store, backup, 'share'));
+  const share = () =>
+    run(async () => {
+      await device.share(backup.path, 'application/zip');
+      setWasShared(true);
+    });
+  const confirm = () =>
+    run(async (store) => {
+      await store.write(confirmKept, backup);
+      goBack();
+    });
   const save = () =>
     run(async (store) => {
-      if (await sendBackup(device, store, backup, 'folder')) toast({ message: 'Backup saved' });
+      if (await saveToFolder(device, store, backup)) toast({ message: 'Backup saved' });
     });
-  const footer = (
+  const footer = wasShared ? (
+    <>
+      <Text variant="strong" align="center">
+        Did the file arrive where you sent it?
+      </Text>
+      <Button label="No, try again" onPress={() => setWasShared(false)} />
+      <Button kind="main" label="Yes, it arrived" onPress={confirm} busy={pending} />
+    </>
+  ) : (
     <>
       <Button icon={FolderDown} label="Save to a folder" onPress={save} disabled={pending} />
       <Button kind="main" icon={Share} label="Share" onPress={share} busy={pending} />
