@@ -1,14 +1,15 @@
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { localDate } from '../core/base/calendar';
 import { formatFor } from '../core/base/format';
 import type { Reader, Store } from '../core/db/store';
 import { readProfile } from '../core/settings/profile';
 import { readTaxRates } from '../core/settings/tax-rates';
-import { BusinessContext, StoreContext, useDevice, useStore } from './app';
+import { BusinessContext, NowContext, StoreContext, useDevice, useStore } from './app';
 
-const MIDNIGHT_CHECK_MS = 10_000;
+const CLOCK_CHECK_MS = 10_000;
+const minuteOf = (time: Date) => Math.floor(time.getTime() / 60_000);
 
 const createClient = () =>
   new QueryClient({
@@ -20,6 +21,7 @@ const createClient = () =>
 export function StoreProvider({ store, children }: { store: Store; children: ReactNode }) {
   const [client] = useState(createClient);
   const { now } = useDevice();
+  const [time, setTime] = useState(now);
 
   useEffect(() => {
     const refresh = () => {
@@ -27,12 +29,16 @@ export function StoreProvider({ store, children }: { store: Store; children: Rea
       void client.cancelQueries().then(() => client.invalidateQueries());
     };
     let today = localDate(now());
-    const clock = setInterval(() => {
-      if (today === localDate(now())) return;
-      today = localDate(now());
-      refresh();
-    }, MIDNIGHT_CHECK_MS);
-    const resume = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    const tick = ({ isResuming = false } = {}) => {
+      const current = now();
+      setTime((shown) => (minuteOf(shown) === minuteOf(current) ? shown : current));
+      if (isResuming || today !== localDate(current)) refresh();
+      today = localDate(current);
+    };
+    const clock = setInterval(() => tick(), CLOCK_CHECK_MS);
+    const resume = AppState.addEventListener('change', (state) =>
+      tick({ isResuming: state === 'active' }),
+    );
     const stopListening = store.onCommit(refresh);
     return () => {
       clearInterval(clock);
@@ -44,7 +50,9 @@ export function StoreProvider({ store, children }: { store: Store; children: Rea
   return (
     <StoreContext value={store}>
       <QueryClientProvider client={client}>
-        <BusinessProvider>{children}</BusinessProvider>
+        <NowContext value={time}>
+          <BusinessProvider>{children}</BusinessProvider>
+        </NowContext>
       </QueryClientProvider>
     </StoreContext>
   );
@@ -62,9 +70,6 @@ function BusinessProvider({ children }: { children: ReactNode }) {
     queryFn: () => store.read(readBusiness),
     throwOnError: true,
   });
-  const business = useMemo(
-    () => data && { ...data, format: formatFor(locale, data.profile.currency) },
-    [data, locale],
-  );
+  const business = data && { ...data, format: formatFor(locale, data.profile.currency) };
   return business && <BusinessContext value={business}>{children}</BusinessContext>;
 }

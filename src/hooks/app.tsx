@@ -23,6 +23,7 @@ export interface Business {
 export const DeviceContext = createContext<AppDevice | null>(null);
 export const StoreContext = createContext<Store | null>(null);
 export const BusinessContext = createContext<Business | null>(null);
+export const NowContext = createContext<Date | null>(null);
 
 function useProvided<Value>(context: Context<Value | null>): Value {
   const value = use(context);
@@ -34,3 +35,5 @@ export const useDevice = () => useProvided(DeviceContext);
 export const useStore = () => useProvided(StoreContext);
 export const useBusiness = () => useProvided(BusinessContext);
 export const useFormat = () => useBusiness().format;
+/** The time, to the minute. Drawing is memoised, so it must not read the device's clock. */
+export const useNow = () => useProvided(NowContext);

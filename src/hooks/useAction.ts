@@ -13,6 +13,23 @@ function causeOf(error: unknown): string {
   return isDamagedDatabase(error) ? DAMAGED_RECORDS : 'Something went wrong.';
 }
 
+/** Says what went wrong, and gives whether to try again. */
+type Explain = (error: unknown, wasSaved: boolean) => Promise<boolean | void>;
+
+/** Gives whether the action finished and saved something. */
+async function attempt(store: Store, action: Action, explain: Explain): Promise<boolean> {
+  const outcome = { saved: false };
+  const stopWatching = store.onCommit(() => (outcome.saved = true));
+  try {
+    await action(store);
+    return outcome.saved;
+  } catch (error) {
+    return (await explain(error, outcome.saved)) ? await attempt(store, action, explain) : false;
+  } finally {
+    stopWatching();
+  }
+}
+
 /**
  * Runs what a tap sets off. Further taps are ignored until it ends, a refusal is explained, and an
  * unexpected failure says whether anything was saved and offers to try again.
@@ -24,42 +41,34 @@ export function useAction() {
   const running = useRef(false);
   const [pending, setPending] = useState(false);
 
-  async function attempt(action: Action): Promise<void> {
-    const outcome = { saved: false };
-    const stopWatching = store.onCommit(() => (outcome.saved = true));
-    try {
-      await action(store);
-      if (outcome.saved) usedFeature('save');
-    } catch (error) {
-      if (error instanceof Refusal)
-        return await dialog.tell({ title: 'That can’t be done', message: error.message });
-      report(error);
-      const cause = causeOf(error);
-      if (outcome.saved) {
-        return await dialog.tell({
-          title: 'That didn’t finish',
-          message: `${cause} What was already saved is safe.`,
-        });
-      }
-      const question = {
-        title: 'That didn’t work',
-        message: `${cause} Nothing was saved.`,
-        action: 'Retry',
-      };
-      if (await dialog.confirm(question)) await attempt(action);
-    } finally {
-      stopWatching();
+  const explain: Explain = (error, wasSaved) => {
+    if (error instanceof Refusal)
+      return dialog.tell({ title: 'That can’t be done', message: error.message });
+    report(error);
+    const cause = causeOf(error);
+    if (wasSaved) {
+      return dialog.tell({
+        title: 'That didn’t finish',
+        message: `${cause} What was already saved is safe.`,
+      });
     }
-  }
+    return dialog.confirm({
+      title: 'That didn’t work',
+      message: `${cause} Nothing was saved.`,
+      action: 'Retry',
+    });
+  };
 
   function run(action: Action): void {
     if (running.current) return;
     running.current = true;
     setPending(true);
-    void attempt(action).finally(() => {
-      running.current = false;
-      setPending(false);
-    });
+    void attempt(store, action, explain)
+      .then((saved) => saved && usedFeature('save'))
+      .finally(() => {
+        running.current = false;
+        setPending(false);
+      });
   }
 
   return { run, pending };

@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useId, useMemo } from 'react';
+import { useId } from 'react';
 import { PAGE_SIZE } from '../core/db/paging';
 import type { Read, Reader } from '../core/db/store';
 import { useStore } from './app';
@@ -52,7 +52,7 @@ export function usePages<Filter, Item extends object>(
     placeholderData: keepPreviousData,
   });
   return {
-    items: useMemo(() => data?.pages.flat(), [data]),
+    items: data?.pages.flat(),
     loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
   };
 }

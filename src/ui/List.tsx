@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Rows } from './Card';
@@ -58,6 +58,9 @@ export function List<Item extends { id: string }>({
   );
 }
 
+/** Nothing here is virtualised, so a screen opens with only a few rows. */
+const FIRST_ROWS = 12;
+
 /** The same pages inside a screen that already scrolls, with a button for the next. */
 export function InlineList<Item extends { id: string }>({
   pages,
@@ -65,16 +68,19 @@ export function InlineList<Item extends { id: string }>({
   empty,
 }: ListProps<Item>) {
   const { items, loadMore } = pages;
+  const [isExpanded, setIsExpanded] = useState(false);
   if (!items) return null;
   if (items.length === 0) return empty;
+  const shown = isExpanded ? items : items.slice(0, FIRST_ROWS);
+  const showMore = shown.length < items.length ? () => setIsExpanded(true) : loadMore;
   return (
     <Stack gap="sm">
       <Rows>
-        {items.map((item) => (
+        {shown.map((item) => (
           <View key={item.id}>{renderRow(item)}</View>
         ))}
       </Rows>
-      {loadMore && <Button kind="quiet" label="Show more" onPress={loadMore} />}
+      {showMore && <Button kind="quiet" label="Show more" onPress={showMore} />}
     </Stack>
   );
 }

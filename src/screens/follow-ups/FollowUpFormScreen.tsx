@@ -4,7 +4,7 @@ import { deleteFollowUp, saveFollowUp, type FollowUpInput } from '../../core/fol
 import { offerReminders } from '../../core/follow-ups/reminder-sync';
 import { inTheMorning, quickTimes, type Due } from '../../core/follow-ups/times';
 import { ownerOf } from '../../core/timeline/owner';
-import { useDevice } from '../../hooks/app';
+import { useDevice, useNow } from '../../hooks/app';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { ChipRow } from '../../ui/ChipRow';
@@ -17,10 +17,10 @@ import { FormScreen } from '../shared/form/FormScreen';
 export function FollowUpFormScreen() {
   const { id, leadId, customerId, jobId } =
     useLocalSearchParams<Partial<Record<'id' | 'leadId' | 'customerId' | 'jobId', string>>>();
-  const { now } = useDevice();
+  const now = useNow();
   if (id) return <StoredFollowUpForm id={id} />;
   const owner = leadId || customerId || jobId ? ownerOf({ leadId, customerId, jobId }) : undefined;
-  return <FollowUpForm initial={{ owner, note: '', ...inTheMorning(now(), 1) }} />;
+  return <FollowUpForm initial={{ owner, note: '', ...inTheMorning(now, 1) }} />;
 }
 
 function StoredFollowUpForm({ id }: { id: string }) {
@@ -35,6 +35,7 @@ function StoredFollowUpForm({ id }: { id: string }) {
 function FollowUpForm({ initial }: { initial: FollowUpInput }) {
   const { id } = initial;
   const device = useDevice();
+  const now = useNow();
   const form = useForm({
     initial,
     async save(store, followUp) {
@@ -71,7 +72,7 @@ function FollowUpForm({ initial }: { initial: FollowUpInput }) {
         placeholder="Call about the quote"
       />
       <ChipRow>
-        {quickTimes(device.now()).map(({ label, due }) => (
+        {quickTimes(now).map(({ label, due }) => (
           <Chip key={label} label={label} onPress={() => setDue(due)} />
         ))}
       </ChipRow>

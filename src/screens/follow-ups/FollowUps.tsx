@@ -2,9 +2,9 @@ import { useRouter } from 'expo-router';
 import { listFollowUpsOf } from '../../core/follow-ups/follow-up-list';
 import { saveFollowUp } from '../../core/follow-ups/follow-ups';
 import { offerReminders } from '../../core/follow-ups/reminder-sync';
-import { quickTimes } from '../../core/follow-ups/times';
+import { quickTimes, type Due } from '../../core/follow-ups/times';
 import type { Owner } from '../../core/timeline/owner';
-import { useDevice } from '../../hooks/app';
+import { useDevice, useNow } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { usePages } from '../../hooks/useRead';
 import { Button } from '../../ui/Button';
@@ -18,14 +18,13 @@ import { FollowUpRow } from './FollowUpRow';
 export function FollowUps({ owner }: { owner: Owner }) {
   const router = useRouter();
   const device = useDevice();
+  const now = useNow();
   const { run } = useAction();
   const followUps = usePages(listFollowUpsOf, owner);
 
-  // The time is worked out at the tap, since the screen may have been open for hours.
-  const add = (label: string) =>
+  const add = (due: Due) =>
     run(async (store) => {
-      const time = quickTimes(device.now()).find((quick) => quick.label === label);
-      await store.write(saveFollowUp, { owner, ...time?.due });
+      await store.write(saveFollowUp, { owner, ...due });
       await offerReminders(device);
     });
   const pickTime = () => router.push({ pathname: '/follow-up/edit', params: owner });
@@ -41,8 +40,8 @@ export function FollowUps({ owner }: { owner: Owner }) {
         empty={<></>}
       />
       <ChipRow>
-        {quickTimes(device.now()).map(({ label }) => (
-          <Chip key={label} label={label} onPress={() => add(label)} />
+        {quickTimes(now).map(({ label, due }) => (
+          <Chip key={label} label={label} onPress={() => add(due)} />
         ))}
       </ChipRow>
     </Section>

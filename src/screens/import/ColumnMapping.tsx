@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Choices } from '../../core/transfer/import/plan';
 import { examplesOf } from '../../core/transfer/import/table';
 import { MEANINGS } from '../../core/transfer/import/vocabulary';
@@ -16,7 +15,7 @@ export interface ChoosingProps {
 
 export function ColumnMapping({ incoming: { table, plan }, onChoose }: ChoosingProps) {
   const dialog = useDialog();
-  const examples = useMemo(() => examplesOf(table), [table]);
+  const examples = examplesOf(table);
   const columns = examples.flatMap((example, index) =>
     example
       ? {

@@ -1,5 +1,5 @@
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Reader } from '../../core/db/store';
 import { listJobs, type JobFilter, type JobSummary } from '../../core/jobs/job-list';
@@ -22,10 +22,10 @@ const listIfAsked = async (r: Reader, filter: JobFilter | null, after?: JobSumma
 /** Jobs under a heading for each status. */
 export function JobGroups({ filter, header }: JobGroupsProps) {
   const { items: jobs, loadMore } = usePages(listIfAsked, filter);
-  const items = useMemo(
-    () => jobs?.map((job, index) => ({ ...job, isFirst: job.status !== jobs[index - 1]?.status })),
-    [jobs],
-  );
+  const items = jobs?.map((job, index) => ({
+    ...job,
+    isFirst: job.status !== jobs[index - 1]?.status,
+  }));
   return (
     <List
       header={header}

@@ -17,7 +17,7 @@ import { DecimalField } from '../shared/form/DecimalField';
 import { useListField } from './useListField';
 
 export function MaterialList({ form }: { form: Form<ReportInput> }) {
-  const { items, errors, newest, add, change, remove } = useListField(form, 'materials');
+  const { items, errorAt, newest, add, change, remove } = useListField(form, 'materials');
   return (
     <Section title="Materials">
       <Rows>
@@ -53,7 +53,7 @@ export function MaterialList({ form }: { form: Form<ReportInput> }) {
                 />
               </Inline>
               <FieldError
-                message={(errors?.[index]?.description ?? errors?.[index]?.quantityMilli)?.message}
+                message={errorAt(index, 'description') ?? errorAt(index, 'quantityMilli')}
               />
               {index === newest && <KnownNames typed={material.description} onPick={describe} />}
             </View>

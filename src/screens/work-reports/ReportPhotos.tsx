@@ -70,7 +70,7 @@ export function ReportPhotos({ form, report }: { form: Form<ReportInput>; report
                 label={`Caption ${index + 1}`}
                 placeholder="Before, after…"
                 value={captions.items[at]?.caption ?? ''}
-                error={captions.errors?.[at]?.caption?.message}
+                error={captions.errorAt(at, 'caption')}
                 onChange={caption}
               />
             </Stack>

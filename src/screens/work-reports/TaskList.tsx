@@ -18,7 +18,7 @@ export function TaskList({ form, agreed }: { form: Form<ReportInput>; agreed: Ta
             key={index}
             label={`Task ${index + 1}`}
             value={task}
-            error={tasks.errors?.[index]?.text?.message}
+            error={tasks.errorAt(index, 'text')}
             autoFocus={index === tasks.newest}
             onChange={(changed) => tasks.change(index, changed)}
             onRemove={() => tasks.remove(index)}

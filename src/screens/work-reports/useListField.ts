@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import type { ReportInput } from '../../core/jobs/work-reports';
 import type { Form } from '../../hooks/useFormValues';
 import { useField } from '../shared/form/fields';
+import { useItemErrors } from '../shared/form/useItemErrors';
 
 /** A list in the report's form, with the edits that its rows need. */
 export function useListField<Name extends 'tasks' | 'materials' | 'captions'>(
@@ -11,12 +11,12 @@ export function useListField<Name extends 'tasks' | 'materials' | 'captions'>(
 ) {
   type Item = ReportInput[Name][number];
   const [{ value, onChange }] = useField(form, name);
-  const { errors } = useFormState({ control: form.control, name });
+  const errorAt = useItemErrors(form, name);
   const items = value as Item[];
   const [newest, setNewest] = useState(-1);
   return {
     items,
-    errors: errors[name],
+    errorAt: (index: number, field: keyof Item & string) => errorAt(index, field),
     /** The row that was just added, which takes the keyboard. */
     newest,
     replace: (next: Item[]) => onChange(next),

@@ -19,6 +19,17 @@ export interface DragHandlers {
   drop: (lead: LeadSummary, finger: Finger & { canceled: boolean }) => void;
 }
 
+/** Calls back at each frame with the time since the last. Gives the function that stops it. */
+function everyFrame(advance: (milliseconds: number) => void) {
+  let last: number | undefined;
+  let request = requestAnimationFrame(function step(time) {
+    advance(Math.min(time - (last ?? time), LONGEST_FRAME_MS));
+    last = time;
+    request = requestAnimationFrame(step);
+  });
+  return () => cancelAnimationFrame(request);
+}
+
 /** Tracks the card under the finger and the column beneath it, and scrolls at the board's edges. */
 export function useCardDrag(onDrop: (lead: LeadSummary, stage: LeadStage) => void) {
   const frameRef = useRef<ViewInstance>(null);
@@ -49,16 +60,7 @@ export function useCardDrag(onDrop: (lead: LeadSummary, stage: LeadStage) => voi
     setTarget(stageUnderFinger());
   });
 
-  useEffect(() => {
-    if (!lifted) return;
-    let last: number | undefined;
-    let request = requestAnimationFrame(function step(time) {
-      advance(Math.min(time - (last ?? time), LONGEST_FRAME_MS));
-      last = time;
-      request = requestAnimationFrame(step);
-    });
-    return () => cancelAnimationFrame(request);
-  }, [lifted]);
+  useEffect(() => lifted && everyFrame((milliseconds) => advance(milliseconds)), [lifted]);
 
   const handlers: DragHandlers = {
     lift(lead, at) {

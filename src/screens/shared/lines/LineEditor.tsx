@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
-import { useFormState, type FieldPath } from 'react-hook-form';
+import type { FieldPath } from 'react-hook-form';
 import { attempt, Refusal } from '../../../core/base/refusal';
 import { validate } from '../../../core/base/validation';
 import type { LineContext } from '../../../core/billing/suggestions';
@@ -11,6 +11,7 @@ import { Rows, Section } from '../../../ui/Card';
 import { FieldError } from '../../../ui/Field';
 import { Row } from '../../../ui/Row';
 import { useField } from '../form/fields';
+import { useItemErrors } from '../form/useItemErrors';
 import { ClosedLines } from './ClosedLines';
 import { OpenLine } from './OpenLine';
 import { useStartingRate } from './useStartingRate';
@@ -31,9 +32,9 @@ export function LineEditor<Values extends WithLines>({
 }: LineEditorProps<Values>) {
   // The form library cannot narrow a generic form to the one field that is used here.
   const form = props.form as unknown as Form<WithLines>;
-  const { control, getValues, setError } = form;
+  const { getValues, setError } = form;
   const [{ value, onChange, error }] = useField(form, 'lines');
-  const { errors } = useFormState({ control, name: 'lines' });
+  const errorAt = useItemErrors(form, 'lines');
   const lines = value ?? [];
   const isUnpriced = lines.length === 1 && lines[0]?.unitCents === 0;
   const [open, setOpen] = useState({ index: isUnpriced ? 0 : -1, isNew: false });
@@ -86,7 +87,7 @@ export function LineEditor<Values extends WithLines>({
           <OpenLine
             key={`open ${index}`}
             line={line}
-            errors={errors.lines?.[index]}
+            errorOf={(field) => errorAt(index, field)}
             customerId={customerId}
             pricesIncludeTax={pricesIncludeTax}
             autoFocus={open.isNew}

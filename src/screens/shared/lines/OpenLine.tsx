@@ -18,7 +18,7 @@ import { RateField } from './RateField';
 
 interface OpenLineProps extends LineContext {
   line: Line;
-  errors?: Partial<Record<keyof Line, { message?: string }>>;
+  errorOf: (field: keyof Line) => string | undefined;
   autoFocus: boolean;
   canMove: { up: boolean; down: boolean };
   onChange: (line: Line) => void;
@@ -28,7 +28,7 @@ interface OpenLineProps extends LineContext {
 
 export function OpenLine({
   line,
-  errors,
+  errorOf,
   customerId,
   pricesIncludeTax,
   autoFocus,
@@ -53,7 +53,7 @@ export function OpenLine({
         kind="paragraph"
         autoFocus={autoFocus}
         value={line.description}
-        error={errors?.description?.message}
+        error={errorOf('description')}
         onChange={(description) => change({ description }, description)}
       />
       <Rows>
@@ -74,7 +74,7 @@ export function OpenLine({
             label="Quantity"
             unit="quantity"
             value={line.quantityMilli}
-            error={errors?.quantityMilli?.message}
+            error={errorOf('quantityMilli')}
             empty={0}
             onChange={(value) => change({ quantityMilli: value ?? 0 })}
           />
@@ -85,7 +85,7 @@ export function OpenLine({
             unit="money"
             empty={0}
             value={line.unitCents}
-            error={errors?.unitCents?.message}
+            error={errorOf('unitCents')}
             onChange={(value) => change({ unitCents: value ?? 0 })}
           />
         </Stack>
