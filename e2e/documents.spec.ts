@@ -38,7 +38,10 @@ test('bad input is marked beside its field, kept as typed, and not saved', async
   await app.tap('Issue invoice', 'Back', 'Keep editing');
   await expect(app.field('Unit price')).toHaveValue('12.3456');
 
-  await app.fill({ Quantity: '.5', 'Unit price': '47,50' });
+  await app.fill({ Quantity: '.5' });
+  await expect(app.text('Enter a quantity above 0, up to 99,999.')).toHaveCount(0);
+  await app.sees('Use at most 2 decimals.');
+  await app.fill({ 'Unit price': '47,50' });
   await app.tap('Add a discount');
   await app.fill({ Discount: '30' });
   await app.sees('The discount cannot be more than the subtotal.');

@@ -41,6 +41,7 @@ test('a reminder fires on time and opens its record, from a cold start too', asy
 
   await page.clock.fastForward('03:00:00');
   await expect.poll(() => page.evaluate('shown.map(({ title }) => title)')).toEqual(['Lee Sample']);
+  await app.sees(/^Overdue · Today, 12:00/);
   await page.evaluate('shown[0].onclick()');
   await app.sees('Convert to customer');
 

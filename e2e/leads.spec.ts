@@ -86,9 +86,8 @@ test('check 4: dragging a lead from New to Qualified moves it and logs it', asyn
   await app.sees('Qualified', 'Moved from New to Qualified');
 
   await app.tap('Back', 'Move Lee Sample to', 'Won', 'Convert to customer');
-  await expect(
-    column(app, 'Won').getByRole('img', { name: 'Converted and locked' }),
-  ).toBeAttached();
+  await column(app, 'Won').scrollIntoViewIfNeeded();
+  await expect(column(app, 'Won').getByRole('img', { name: 'Converted and locked' })).toBeVisible();
 });
 
 test('check 5: converting makes a linked customer and locks the lead to Won', async ({ app }) => {

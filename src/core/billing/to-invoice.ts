@@ -125,12 +125,16 @@ export async function listCustomersToInvoice(r: Reader, filter: ToInvoiceFilter,
 
 /** For Home: the counts, and the few customers whose work was finished last. */
 export async function readToInvoiceDigest(r: Reader) {
-  const latest = await jobsToInvoice(r, {})
-    .innerJoin('customers', 'customers.id', 'customerId')
-    .select(['customers.id', 'name', 'sortName'])
+  const finished = jobsToInvoice(r, {})
+    .select((eb) => ['customerId', eb.fn.max('dayOrder').as('lastDay')])
     .groupBy('customerId')
-    .orderBy((eb) => eb.fn.max('dayOrder'), 'desc')
-    .limit(CUSTOMERS_ON_HOME)
+    .orderBy('lastDay', 'desc')
+    .limit(CUSTOMERS_ON_HOME);
+  const latest = await r.db
+    .selectFrom(finished.as('finished'))
+    .innerJoin('customers', 'id', 'customerId')
+    .select(['id', 'name', 'sortName'])
+    .orderBy('lastDay', 'desc')
     .execute();
   return { ...(await countToInvoice(r, {})), latest: await withJobs(r, {}, latest) };
 }
