@@ -14,6 +14,17 @@ export async function findCustomersLike(r: Reader, leadId: string) {
   return matches.filter(({ kind }) => kind === 'customer');
 }
 
+/** A customer points back to the first lead that they came from. */
+export async function linkWonLead(w: Writer, leadId: string, customerId: string) {
+  await w.db.updateTable('leads').set({ customerId }).where('id', '=', leadId).execute();
+  await w.db
+    .updateTable('customers')
+    .set({ leadId })
+    .where('id', '=', customerId)
+    .where('leadId', 'is', null)
+    .execute();
+}
+
 /**
  * Makes a customer of a lead, or links it to an existing one and fills that one's blanks, and locks
  * it to Won. Screens call billing's `convertLead`, which also hands the lead's quotes over.
@@ -32,11 +43,11 @@ export async function makeCustomerOfLead(w: Writer, leadId: string, existingCust
     notes: existing?.notes ?? lead.notes,
   });
   await moveLead(w, leadId, 'Won');
-  await w.db.updateTable('leads').set({ customerId }).where('id', '=', leadId).execute();
+  await linkWonLead(w, leadId, customerId);
   // New work brings an archived customer back.
   await w.db
     .updateTable('customers')
-    .set({ leadId: existing?.leadId ?? leadId, archived: 0, merged: 0 })
+    .set({ archived: 0, merged: 0 })
     .where('id', '=', customerId)
     .execute();
   await logActivity(w, { leadId, type: 'stage_change', summary: 'Converted to a customer' });

@@ -7,6 +7,8 @@ import { planFile } from '../../../../testing/imports';
 import { addJob } from '../../../../testing/jobs';
 import { nodeDevice } from '../../../../testing/node-device';
 import { openBookOnDisk, temporaryFolder } from '../../../../testing/phones';
+import { convertLead } from '../../billing/lead-conversion';
+import { saveLead } from '../../contacts/leads';
 import { openStore } from '../../db/store';
 import { setArchived } from '../../records/archive';
 import { csvLines, decimal } from '../csv';
@@ -95,7 +97,7 @@ test('formulas stay text, and negative amounts stay numbers', () => {
 });
 
 /** Ids are new, and these columns come from records that are not imported. */
-const NOT_CARRIED = /^ID$|(Customer|Campaign|Job|Series) ID|Converted to|Balance|Invoiced/;
+const NOT_CARRIED = /^ID$|(Customer|Campaign|Job|Series|Converted to) ID|Balance|Invoiced/;
 
 /** Imports the first sheet named for each kind, and compares all that are named. */
 async function expectRoundTrip(book, sheets: Record<string, string[]>) {
@@ -122,6 +124,10 @@ test('export then import returns the same records', async () => {
     taxRateId: book.tax,
     notes: 'n/a',
   });
+  await book.write(
+    convertLead,
+    await book.write(saveLead, { name: 'Won Sample', phone: '555 0177' }),
+  );
   await book.write(setArchived, { leadId }, true);
   await book.write(setArchived, { jobId }, true);
   await expectRoundTrip(book, {

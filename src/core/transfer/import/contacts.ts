@@ -1,17 +1,19 @@
 import { refuse } from '../../base/refusal';
 import { campaignSchema, ensureCampaigns } from '../../campaigns/campaigns';
 import type { Provenance } from '../../contacts/contact-fields';
+import { linkWonLead } from '../../contacts/conversion';
 import { customerSchema, insertCustomers, type ValidCustomer } from '../../contacts/customers';
 import { describeMatch, duplicateKeys, type DuplicateKeys } from '../../contacts/duplicate-keys';
 import { findDuplicatesOfEach } from '../../contacts/duplicates';
 import { insertLeads, leadSchema, type ValidLead } from '../../contacts/leads';
-import type { Reader } from '../../db/store';
+import type { Reader, Writer } from '../../db/store';
 import type { LeadStage } from '../../db/tables/contacts';
 import { rateLabel } from '../../settings/tax-rates';
 import { addressReader } from './addresses';
 import { lines, provenanceOf, type Fields } from './fields';
 import { checked, type Importer } from './importer';
 import { saveTags, tagsOf } from './labels';
+import { findCustomers } from './named-customers';
 import { personReader } from './people';
 import type { Row } from './table';
 
@@ -101,7 +103,20 @@ export const customers: Importer<ValidCustomer & Extras> = {
   save: async (w, drafts) => saveTags(w, 'customer', await insertCustomers(w, drafts), drafts),
 };
 
-export const leads: Importer<ValidLead & Extras & { campaign: string | null }> = {
+type LeadDraft = ValidLead & Extras & { campaign: string | null; convertedTo: string | null };
+
+async function linkConverted(w: Writer, ids: string[], drafts: LeadDraft[]) {
+  const converted = drafts.flatMap(({ convertedTo: name, phone, email }, index) =>
+    name ? { leadId: ids[index], customer: { name, phone, email } } : [],
+  );
+  if (converted.length === 0) return;
+  for (const [index, { id, doubt }] of (await findCustomers(w, converted)).entries()) {
+    const leadId = converted[index]?.leadId;
+    if (leadId && id && !doubt) await linkWonLead(w, leadId, id);
+  }
+}
+
+export const leads: Importer<LeadDraft> = {
   ...asContacts,
   roles: [...CONTACT_ROLES, 'source', 'campaign', 'amount', 'stage'],
   reader(fields) {
@@ -121,6 +136,7 @@ export const leads: Importer<ValidLead & Extras & { campaign: string | null }> =
       const name = fields.value(row, 'campaign');
       return Object.assign(extras, lead, {
         campaign: name ? checked(campaignSchema, { name }).name : null,
+        convertedTo: stage === 'Won' ? fields.own(row, 'Converted to') : null,
       });
     };
   },
@@ -143,6 +159,8 @@ export const leads: Importer<ValidLead & Extras & { campaign: string | null }> =
       ...lead,
       campaignId: campaignIds.get(lead.campaign ?? '') ?? null,
     }));
-    await saveTags(w, 'lead', await insertLeads(w, linked), drafts);
+    const ids = await insertLeads(w, linked);
+    await saveTags(w, 'lead', ids, drafts);
+    await linkConverted(w, ids, drafts);
   },
 };

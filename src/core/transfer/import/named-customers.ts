@@ -1,12 +1,13 @@
 import { Refusal } from '../../base/refusal';
 import { insertCustomers, type ValidCustomer } from '../../contacts/customers';
-import { duplicateKeys, matchingFields, type DuplicateKeys } from '../../contacts/duplicate-keys';
+import {
+  duplicateKeys,
+  matchingFields,
+  type Comparable,
+  type DuplicateKeys,
+} from '../../contacts/duplicate-keys';
 import { findDuplicatesOfEach } from '../../contacts/duplicates';
 import type { Reader, Writer } from '../../db/store';
-
-interface ForCustomer {
-  customer: ValidCustomer;
-}
 
 /** A name alone settles it only where no phone or email says otherwise. */
 function isSamePerson(a: DuplicateKeys, b: DuplicateKeys): boolean {
@@ -15,8 +16,8 @@ function isSamePerson(a: DuplicateKeys, b: DuplicateKeys): boolean {
   return !(a.emailKey && b.emailKey) && !(a.phoneKey && b.phoneKey);
 }
 
-/** The saved customer that each job belongs to, and a refusal where several fit equally well. */
-export async function findCustomers(r: Reader, drafts: ForCustomer[]) {
+/** The saved customer that each row names, and a refusal where several fit equally well. */
+export async function findCustomers(r: Reader, drafts: { customer: Comparable }[]) {
   const wanted = drafts.map(({ customer }) => duplicateKeys(customer));
   const matches = await findDuplicatesOfEach(r, wanted);
   return wanted.map((keys, index) => {
@@ -36,8 +37,8 @@ export async function findCustomers(r: Reader, drafts: ForCustomer[]) {
   });
 }
 
-/** The id of each job's customer, adding those who are not saved yet. */
-export async function ensureCustomers(w: Writer, drafts: ForCustomer[]) {
+/** The id of each row's customer, adding those who are not saved yet. */
+export async function ensureCustomers(w: Writer, drafts: { customer: ValidCustomer }[]) {
   const saved = await findCustomers(w, drafts);
   const added: { customer: ValidCustomer; keys: DuplicateKeys }[] = [];
   const places = drafts.map(({ customer }, index) => {
