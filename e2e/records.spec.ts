@@ -12,9 +12,11 @@ test('duplicates are found, compared and merged', async ({ app }) => {
     });
     await book.invoice(copy, [line(8000)]);
     await book.write(saveLead, { name: 'Mrs Sample', phone: '555 0199' });
+    await book.write(saveLead, { name: 'Lee Lodger', phone: '555 0199' });
   });
   await app.open();
-  await app.tap('Settings', 'Find duplicates', /^Dana Sample and D Sample Same phone/);
+  await app.tap('Settings', 'Find duplicates', /^Mrs Sample and Lee Lodger/, 'Not the same');
+  await app.tap(/^Dana Sample and D Sample Same phone/);
   await app.sees('Fills the blank', 'Kept in a note');
   await app.tap('Keep the other one');
   await expect(app.text('Fills the blank')).toHaveCount(0);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { PAGE_SIZE } from '../db/paging';
-import type { Reader } from '../db/store';
+import type { Reader, Writer } from '../db/store';
+import type { ContactRef } from './contact-fields';
 import { MATCH_FIELDS, matchingFields, type MatchField } from './duplicate-keys';
 import { selectCandidates, type Candidate } from './duplicates';
 
@@ -19,7 +20,8 @@ const CURRENT = [
 function oldestSharing(field: MatchField) {
   const key = sql.ref(`${field}Key`);
   const sharers = CURRENT.map(
-    (records) => sql`select id from (${records}) where ${key} = newer.${key}`,
+    (records) => sql`select id from (${records}) where ${key} = newer.${key}
+      and not instr(newer.differsFrom, id)`,
   );
   return sql`(select min(id) from (${sql.join(sharers, sql` union all `)}))`;
 }
@@ -58,4 +60,14 @@ export async function listDuplicatePairs(
       ? { id: newerId + olderId, older, newer, fields: matchingFields(older, newer) }
       : [];
   });
+}
+
+/** Takes a pair off the list: two people who share a name or a phone. */
+export async function markDifferent(w: Writer, one: ContactRef, other: ContactRef) {
+  const [older, newer] = one.id < other.id ? [one, other] : [other, one];
+  await w.db
+    .updateTable(`${newer.kind}s`)
+    .set({ differsFrom: sql`differsFrom || ${older.id}` })
+    .where('id', '=', newer.id)
+    .execute();
 }

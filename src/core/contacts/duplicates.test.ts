@@ -4,7 +4,7 @@ import { convertLead } from '../billing/lead-conversion';
 import { setArchived } from '../records/archive';
 import { mergeContacts } from '../records/merge';
 import { describeMatch, duplicateKeys, matchingFields } from './duplicate-keys';
-import { listDuplicatePairs } from './duplicate-pairs';
+import { listDuplicatePairs, markDifferent } from './duplicate-pairs';
 import { findDuplicates, findDuplicatesOfEach, findNewDuplicates } from './duplicates';
 import { saveLead } from './leads';
 
@@ -77,6 +77,21 @@ test('saved duplicates pair with the oldest, once each, across pages', async () 
   ]);
   expect(pairs.every(({ older }) => older.id === oldest)).toBe(true);
   expect(await book.read(listDuplicatePairs, ['email'])).toEqual([]);
+});
+
+test('two people marked as different leave the list, and uncover the next match', async () => {
+  const book = await openBook();
+  const father = { kind: 'customer', id: await book.customer('Sam Sample') };
+  const son = { kind: 'customer', id: await book.customer('Sam Sample') };
+  const enquiry = {
+    kind: 'lead',
+    id: await book.write(saveLead, { name: 'Sam Sample', phone: '555 0100' }),
+  };
+  await book.write(markDifferent, father, son);
+  await book.write(markDifferent, enquiry, father);
+  expect(await book.read(listDuplicatePairs)).toMatchObject([{ older: son, newer: enquiry }]);
+  await book.write(markDifferent, son, enquiry);
+  expect(await book.read(listDuplicatePairs)).toEqual([]);
 });
 
 test('an edit is warned only of matches on what it changed', async () => {

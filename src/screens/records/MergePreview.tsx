@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ContactRef } from '../../core/contacts/contact-fields';
+import { markDifferent } from '../../core/contacts/duplicate-pairs';
 import { mergeContacts } from '../../core/records/merge';
 import { previewMerge, type MergeRow } from '../../core/records/merge-preview';
 import { useAction } from '../../hooks/useAction';
@@ -48,11 +49,20 @@ export function MergePreview({ pair }: { pair: [ContactRef, ContactRef] }) {
       });
     });
 
+  const keepApart = () =>
+    run(async (store) => {
+      await store.write(markDifferent, keep, duplicate);
+      goBack();
+    });
+  const footer = (
+    <Inline>
+      <Button fill label="Not the same" disabled={pending} onPress={keepApart} />
+      <Button fill kind="main" label="Merge" busy={pending} onPress={merge} />
+    </Inline>
+  );
+
   return (
-    <Screen
-      title="Merge"
-      footer={<Button kind="main" label="Merge" busy={pending} onPress={merge} />}
-    >
+    <Screen title="Merge" footer={footer}>
       <Text>
         All history, jobs, documents, payments, files, follow-ups and tags move to the record that
         is kept.

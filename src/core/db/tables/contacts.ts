@@ -17,6 +17,8 @@ interface ContactColumns {
   nameKey: string | null;
   phoneKey: string | null;
   emailKey: string | null;
+  /** The ids of older records that match but are other people, run together. */
+  differsFrom: Generated<string>;
   notes: string | null;
   archived: Generated<Flag>;
   /** Emptied into another record by a merge, which also archives it. */
@@ -28,7 +30,6 @@ interface ContactColumns {
 export interface ContactTables {
   customers: ContactColumns & {
     billingAddress: string | null;
-
     taxId: string | null;
     /** The rate that this customer's new lines start with, in place of the profile's. */
     taxRateId: string | null;

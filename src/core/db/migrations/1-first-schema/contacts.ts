@@ -12,6 +12,7 @@ import {
   reference,
   sparse,
   text,
+  withDefault,
 } from '../builders';
 
 const contactColumns = {
@@ -24,6 +25,7 @@ const contactColumns = {
   nameKey: optional(text),
   phoneKey: optional(text),
   emailKey: optional(text),
+  differsFrom: withDefault(text, ''),
   notes: optional(text),
   archived: flag,
   merged: flag,
