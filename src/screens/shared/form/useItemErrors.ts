@@ -9,6 +9,6 @@ export function useItemErrors<Values extends FieldValues>(
   // The form library changes its errors in place, which a memoised result would miss.
   'use no memo';
   const { errors } = useFormState({ control, name });
-  return (index: number, field: string) =>
-    get(errors, `${name}.${index}.${field}.message`) as string | undefined;
+  return (index: number, field: string): string | undefined =>
+    get(errors, `${name}.${index}.${field}.message`);
 }
