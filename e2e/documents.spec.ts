@@ -46,6 +46,8 @@ test('bad input is marked beside its field, kept as typed, and not saved', async
   await app.fill({ Discount: '30' });
   await app.sees('The discount cannot be more than the subtotal.');
   await app.tap('%');
+  await app.seesFact('Discount 30%', '-$7.13');
+  await expect(app.text('The discount cannot be more than the subtotal.')).toHaveCount(0);
   await app.fill({ Discount: '20' });
   await app.seesFact('Total', '$20.90');
   await app.tap('Issue invoice');

@@ -5,7 +5,7 @@ import { parseDecimal } from '../base/decimal';
 import { sum } from '../base/money';
 import { takePortion } from './portions';
 import { asPriced, hasNegative, remainderOf } from './rate-totals';
-import { computeTotals, restatePrice } from './totals';
+import { computeTotals, discountAs, restatePrice } from './totals';
 import cases from './totals.cases.json';
 
 const rate = (...percents) => ({
@@ -115,4 +115,14 @@ test('portions never overshoot, and the last one leaves nothing', async () => {
     }),
     { seed: 1, numRuns: 300 },
   );
+});
+
+test.each([
+  ['amount', 1250, 'percent', 125_000, 2],
+  ['amount', 10, 'percent', 100_000, 0],
+  ['percent', 99_750, 'amount', 998, 2],
+  ['percent', 99_750, 'amount', 9975, 3],
+  ['amount', NaN, 'percent', 0, 2],
+] as const)('a discount of %s %d switched to %s is %d', (was, typed, kind, value, decimals) => {
+  expect(discountAs(kind, { kind: was, value: typed }, decimals)).toEqual({ kind, value });
 });

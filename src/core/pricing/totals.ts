@@ -2,6 +2,7 @@ import {
   apportion,
   HUNDRED_PERCENT,
   MAX_CENTS,
+  PERCENT_DECIMALS,
   roundedQuotient,
   scale,
   sum,
@@ -20,6 +21,16 @@ export interface Discount {
 }
 
 export const NO_DISCOUNT: Discount = { kind: 'amount', value: 0 };
+
+/** The same typed number as another kind: 10.00 off becomes 10% off. */
+export function discountAs(
+  kind: Discount['kind'],
+  from: Discount,
+  moneyDecimals: number,
+): Discount {
+  const one = { amount: 10 ** moneyDecimals, percent: 10 ** PERCENT_DECIMALS };
+  return { kind, value: scale(from.value || 0, one[kind], one[from.kind]) };
+}
 
 export interface Priced {
   lines: readonly Line[];

@@ -3,6 +3,7 @@ import { attempt } from '../../core/base/refusal';
 import { datesOf, termsToPrint, type Draft } from '../../core/billing/drafts';
 import type { DraftToEdit } from '../../core/billing/editing';
 import { computeFigures } from '../../core/billing/figures';
+import { discountAs } from '../../core/pricing/totals';
 import { useBusiness } from '../../hooks/app';
 import type { Form } from '../../hooks/useFormValues';
 import { Choice } from '../../ui/Choice';
@@ -92,7 +93,8 @@ function DiscountField({ form }: Pick<DraftProps, 'form'>) {
         value={kind}
         onChange={(chosen) => {
           if (chosen === kind) return;
-          form.setValue('discount.value', 0);
+          const { value } = discountAs(chosen, form.getValues('discount'), format.decimals);
+          form.setValue('discount.value', value);
           form.setValue('discount.kind', chosen);
         }}
       />
