@@ -30,6 +30,20 @@ test('a payment too large for one invoice goes on, as typed, to cover the next',
   await app.seesFact('Balance', '$40.00');
 });
 
+test('a part payment also keeps its amount when it is spread over several', async ({ app }) => {
+  const id = await app.seed(async (book) => {
+    const customer = await book.customer();
+    await book.invoice(customer, [line(1000)], JANUARY);
+    return book.invoice(customer, [line(5000)]);
+  });
+  await app.open(`/document/${id}`);
+  await app.tap('Record payment');
+  await app.fill({ Amount: '30' });
+  await app.tap(/^Pay several invoices/);
+  await expect(app.field('Invoice INV-0002')).toHaveValue('20.00');
+  await expect(app.field('Amount')).toHaveValue('30.00');
+});
+
 test('taps: an overdue invoice is chased in 3', async ({ app }) => {
   await app.seed(async (book) => {
     const customer = await book.customer('Dana Sample', {

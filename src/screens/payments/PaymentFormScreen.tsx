@@ -30,7 +30,7 @@ function PaymentForm({ invoice, amountCents, otherOwedCents, method }: Payable) 
   });
   function paySeveral() {
     const { method, date, reference, amountCents: typed } = form.getValues();
-    const cents = typed > amountCents ? typed : undefined;
+    const cents = typed > 0 && typed !== amountCents ? typed : undefined;
     form.liftGuard();
     router.replace({
       pathname: '/payment/lump-sum',
