@@ -201,6 +201,16 @@ test('an opening balance, lump sum, credit, refund and write-off all reach the s
   );
 });
 
+test('a statement’s named periods end today at the latest', async ({ app }) => {
+  const customerId = await app.seed((book) => book.customer());
+  await app.open(`/statement?customerId=${customerId}`);
+  await app.sees('Last 3 months', 'Jan 1, 2027 to Mar 10, 2027');
+  await app.tap(/^Period/, 'Last month');
+  await app.sees('Feb 1, 2027 to Feb 28, 2027');
+  await app.tap(/^Period/, 'This month');
+  await app.sees('Mar 1, 2027 to Mar 10, 2027');
+});
+
 test('each report shows its figures, opens their records and exports them', async ({ app }) => {
   await app.seed(async (book) => {
     const customer = await book.customer('=Dana Sample');

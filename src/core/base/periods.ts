@@ -31,6 +31,21 @@ export function usualPeriods(today: CalendarDate) {
   };
 }
 
+/** These end today at the latest, since a statement cannot vouch for days to come. */
+export function statementPeriods(today: CalendarDate) {
+  const usual = usualPeriods(today);
+  const soFar = ({ from }: Period): Period => ({ from, to: today });
+  return {
+    'This month': soFar(usual['This month']),
+    'Last month': usual['Last month'],
+    'Last 3 months': soFar(usual['Last 3 months']),
+    'Last quarter': usual['Last quarter'],
+    'Last 12 months': soFar(usual['Last 12 months']),
+    'This year': soFar(usual['This year']),
+    'Last year': usual['Last year'],
+  };
+}
+
 /** The period cut into runs of `length` months. Its first and last pieces may be part months. */
 export function monthsOf({ from, to }: Period, length = 1): Period[] {
   const months: Period[] = [];

@@ -8,17 +8,19 @@ import { DateField } from './form/DateField';
 
 const OTHER = 'Other dates';
 
-export function PeriodField({
-  value,
-  onChange,
-}: {
+interface PeriodFieldProps {
   value: Period;
   onChange: (period: Period) => void;
-}) {
+  /** Named periods to offer in place of the usual ones. */
+  periods?: Record<string, Period>;
+}
+
+export function PeriodField({ value, onChange, periods }: PeriodFieldProps) {
   const { today, format } = useBusiness();
   const dialog = useDialog();
   const { from, to } = value;
-  const options = Object.entries(usualPeriods(today)).map(([label, period]) => ({ label, period }));
+  const named = periods ?? usualPeriods(today);
+  const options = Object.entries(named).map(([label, period]) => ({ label, period }));
   const [name, setName] = useState(
     options.find(({ period }) => period.from === from && period.to === to)?.label ?? OTHER,
   );

@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
-import { usualPeriods } from '../../core/base/periods';
+import { statementPeriods } from '../../core/base/periods';
 import { describeMovement, readStatement } from '../../core/billing/statements';
 import { readCustomer } from '../../core/contacts/customers';
 import { useBusiness } from '../../hooks/app';
@@ -20,13 +20,14 @@ export function StatementScreen() {
   const { customerId } = useLocalSearchParams<{ customerId: string }>();
   const router = useRouter();
   const { format, today } = useBusiness();
-  const [period, setPeriod] = useState(() => usualPeriods(today)['Last 3 months']);
+  const periods = statementPeriods(today);
+  const [period, setPeriod] = useState(periods['Last 3 months']);
   const customer = useRead(readCustomer, customerId);
   const statement = useRead(readStatement, customerId, period);
 
   const header = (
     <Stack>
-      <PeriodField value={period} onChange={setPeriod} />
+      <PeriodField periods={periods} value={period} onChange={setPeriod} />
       {statement && (
         <Card>
           <Fact label="Opening balance" value={format.balance(statement.openingCents)} />
