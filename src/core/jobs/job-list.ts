@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { page, PAGE_SIZE } from '../db/paging';
 import type { Reader } from '../db/store';
 import type { JobStatus } from '../db/tables/jobs';
@@ -11,7 +11,7 @@ export interface JobFilter {
   search?: string;
 }
 
-export type JobSummary = Awaited<ReturnType<typeof listCustomerJobs>>[number];
+export type JobSummary = InferResult<ReturnType<typeof jobSummaries>>[number];
 
 const OPEN: JobStatus[] = ['InProgress', 'Scheduled', 'Quoted', 'Enquiry'];
 
@@ -61,7 +61,16 @@ export async function listJobs(r: Reader, { show, search }: JobFilter, after?: J
   return jobs.slice(0, PAGE_SIZE);
 }
 
+/** Latest first. A job with no date stands where it was added. */
 export function listCustomerJobs(r: Reader, customerId: string, after?: object) {
-  const query = jobSummaries(r).where('customerId', '=', customerId).where('archived', '=', 0);
-  return page(query, ['id'], 'desc', after);
+  const jobs = jobSummaries(r)
+    .select(sql<string>`iif(scheduledOn is null, createdAt, dayOrder)`.as('historyOrder'))
+    .where('customerId', '=', customerId)
+    .where('archived', '=', 0);
+  return page(
+    r.db.selectFrom(jobs.as('history')).selectAll(),
+    ['historyOrder', 'id'],
+    'desc',
+    after,
+  );
 }

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { openBook } from '../../../testing/book';
 import { addJob, runOfDays, weekly } from '../../../testing/jobs';
+import { shiftDate } from '../base/calendar';
 import { readEarlierSites } from './job-form';
-import { listJobs } from './job-list';
+import { listCustomerJobs, listJobs } from './job-list';
 import { readJob } from './jobs';
 import { moveDay, moveVisit } from './moving';
 import { readClashes, readDay } from './schedule';
@@ -33,6 +34,20 @@ test('a day runs in time order, and only overlapping work still to do clashes', 
   expect(await book.read(readDay, '2027-03-17')).toMatchObject([
     { title: 'Projected', scheduledTime: '09:30' },
   ]);
+});
+
+test('a customer’s jobs run from the latest, in whatever order they were added', async () => {
+  const book = await openBook();
+  const customerId = await book.customer();
+  const add = (scheduledOn: string | null) =>
+    addJob(book, { customerId, title: scheduledOn ?? 'Added today', scheduledOn });
+  const past = Array.from({ length: 45 }, (_, n) => shiftDate(TODAY, { days: -1 - n }));
+  for (const day of ['2027-03-24', null, ...past, '2027-03-17']) await add(day);
+
+  const first = await book.read(listCustomerJobs, customerId);
+  const rest = await book.read(listCustomerJobs, customerId, first.at(-1));
+  expect(rest).not.toEqual([]);
+  expect(titles([...first, ...rest])).toEqual(['2027-03-24', '2027-03-17', 'Added today', ...past]);
 });
 
 test('the list is grouped by status, and its pages cross from one group to the next', async () => {
