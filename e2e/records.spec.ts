@@ -55,7 +55,9 @@ test('records are archived, restored and deleted', async ({ app }) => {
   await expect(app.text('Dana Sample')).toHaveCount(0);
   await app.tap('Archived', /^Dana Sample/, 'Restore');
   await expect(app.text(/is archived/)).toHaveCount(0);
-  await app.tap('Back', 'Archived');
+  await app.tap('Back');
+  await app.sees('No archived customers');
+  await app.tap('Archived');
 
   await app.tap(/^Omar Sample/, 'More actions', 'Delete');
   await app.sees(/This also deletes 1 job, 1 timeline item\..*snapshots/);

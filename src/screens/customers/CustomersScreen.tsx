@@ -12,6 +12,7 @@ import { Row } from '../../ui/Row';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { ArchivedFilter, TagFilter } from '../records/filters';
+import { NoneArchived } from '../records/NoneArchived';
 import { RecordToolsButton } from '../records/RecordToolsButton';
 import { useFilter } from '../records/useFilter';
 import { AddButton } from '../shared/AddButton';
@@ -19,7 +20,7 @@ import { AddButton } from '../shared/AddButton';
 export function CustomersScreen() {
   const router = useRouter();
   const format = useFormat();
-  const { filter, bind, search, isNarrowed } = useFilter<CustomerFilter>();
+  const { filter, bind, search, isNarrowed, isWholeArchive } = useFilter<CustomerFilter>();
   const customers = usePages(listCustomers, filter);
 
   return (
@@ -53,7 +54,9 @@ export function CustomersScreen() {
           />
         )}
         empty={
-          isNarrowed ? (
+          isWholeArchive ? (
+            <NoneArchived kind="customer" />
+          ) : isNarrowed ? (
             <Empty
               icon={Users}
               title="No customers match"

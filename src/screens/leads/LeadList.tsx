@@ -7,12 +7,13 @@ import { List } from '../../ui/List';
 import { Toolbar } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { ArchivedFilter, MenuFilter, TagFilter } from '../records/filters';
+import { NoneArchived } from '../records/NoneArchived';
 import { RECORD_KINDS } from '../records/record-routes';
 import { useFilter } from '../records/useFilter';
 import { LeadRow, STAGE_OPTIONS } from './LeadRow';
 
 export function LeadList() {
-  const { filter, bind, search, isNarrowed } = useFilter<LeadFilter>();
+  const { filter, bind, search, isNarrowed, isWholeArchive } = useFilter<LeadFilter>();
   const campaigns = useRead(listCampaigns)?.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
@@ -29,15 +30,19 @@ export function LeadList() {
         pages={usePages(listLeads, filter)}
         renderRow={(lead) => <LeadRow lead={lead} />}
         empty={
-          <Empty
-            icon={RECORD_KINDS.lead.icon}
-            title={isNarrowed ? 'No leads match' : 'No leads yet'}
-            hint={
-              isNarrowed
-                ? 'Try fewer words or filters.'
-                : 'Add each enquiry as it comes. A name and a number are enough.'
-            }
-          />
+          isWholeArchive ? (
+            <NoneArchived kind="lead" />
+          ) : (
+            <Empty
+              icon={RECORD_KINDS.lead.icon}
+              title={isNarrowed ? 'No leads match' : 'No leads yet'}
+              hint={
+                isNarrowed
+                  ? 'Try fewer words or filters.'
+                  : 'Add each enquiry as it comes. A name and a number are enough.'
+              }
+            />
+          )
         }
       />
     </>

@@ -1,5 +1,4 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import { listArchived, type RecordHead } from '../../core/records/archive';
@@ -8,10 +7,10 @@ import { usePages } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
 import { optionsFrom, Segments } from '../../ui/Choice';
 import { useDialog } from '../../ui/Dialog';
-import { Empty } from '../../ui/Empty';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen, Toolbar } from '../../ui/Screen';
+import { NoneArchived } from './NoneArchived';
 import { RECORD_KINDS, recordPath } from './record-routes';
 import { useArchiving } from './useArchiving';
 
@@ -57,13 +56,7 @@ export function ArchiveScreen() {
             onPress={() => offer(record)}
           />
         )}
-        empty={
-          <Empty
-            icon={Archive}
-            title={`No archived ${kind}s`}
-            hint={`Archive a ${kind} from its menu to hide it without losing anything.`}
-          />
-        }
+        empty={<NoneArchived kind={kind} />}
       />
     </Screen>
   );
