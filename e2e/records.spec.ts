@@ -97,6 +97,25 @@ test('a job takes tags and files, and is archived and deleted with them', async 
   await app.sees('Job deleted', 'Payments');
 });
 
+test('Back never returns to a record that was deleted further on', async ({ app }) => {
+  await app.seed(async (book) => {
+    const customerId = await book.customer();
+    await book.write(saveJob, { customerId, title: 'Fit tap' });
+    await book.pay(await book.invoice(customerId, [line(8000)]), 3000);
+  });
+  await app.open('/jobs');
+  await app.tap(/^Fit tap/, /^Dana Sample/, /^Job added/);
+  await app.control('Status: Enquiry').waitFor();
+  await app.tap('More actions', 'Delete', 'Delete permanently');
+  await app.sees('No jobs yet');
+
+  await app.tap('Money', /INV-0001/, /\$30\.00$/, 'Create receipt', 'Payment');
+  await app.tap('Delete payment', 'Delete payment');
+  await app.sees('Invoice INV-0001', 'Unpaid');
+  await app.tap('Back');
+  await app.control('New invoice').waitFor();
+});
+
 test('one search finds people, jobs and documents, and tags group them', async ({ app }) => {
   await app.seed(async (book) => {
     const customerId = await book.customer('Zoë Müller', {

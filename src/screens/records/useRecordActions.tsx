@@ -7,7 +7,7 @@ import { readRecord } from '../../core/records/archive';
 import { identify, type Owner } from '../../core/timeline/owner';
 import { useRead } from '../../hooks/useRead';
 import { Banner } from '../../ui/Banner';
-import { useGoBack } from '../../ui/Screen';
+import { useLeaveRecord } from '../shared/useLeaveRecord';
 import { mergePath } from './record-routes';
 import { useArchiving } from './useArchiving';
 
@@ -16,9 +16,9 @@ export function useRecordActions(owner: Owner, { isConverted = false } = {}) {
   const record = useRead(readRecord, owner);
   const { archive, restore, remove } = useArchiving();
   const router = useRouter();
-  const goBack = useGoBack();
+  const leaveRecord = useLeaveRecord();
   // The screen behind a customer's may be one of their jobs or leads, which go with them.
-  const leave = 'customerId' in owner ? () => router.dismissTo('/customers') : goBack;
+  const leave = 'customerId' in owner ? () => router.dismissTo('/customers') : leaveRecord;
   const restoring = { label: 'Restore', icon: ArchiveRestore, onPress: () => restore(owner) };
 
   const { kind, id } = identify(owner);

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useAction, type Action } from '../../hooks/useAction';
 import { IconButton } from '../../ui/Button';
 import { useDialog } from '../../ui/Dialog';
-import { useGoBack } from '../../ui/Screen';
+import { useLeaveRecord } from './useLeaveRecord';
 
 /** A header button that asks, deletes the screen's record and goes back. */
 export function DeleteButton({
@@ -15,7 +15,7 @@ export function DeleteButton({
   onDelete: Action;
 }) {
   const dialog = useDialog();
-  const goBack = useGoBack();
+  const leave = useLeaveRecord();
   const { run } = useAction();
   const label = `Delete ${what}`;
   const confirmDelete = () =>
@@ -30,7 +30,7 @@ export function DeleteButton({
       )
         return;
       await onDelete(store);
-      goBack();
+      leave();
     });
   return <IconButton label={label} icon={Trash} onPress={confirmDelete} />;
 }
