@@ -116,6 +116,15 @@ test('Back never returns to a record that was deleted further on', async ({ app 
   await app.control('New invoice').waitFor();
 });
 
+test('choosing a customer’s tab brings the next one into view', async ({ app }) => {
+  await app.open(`/customer/${await app.seed((book) => book.customer())}`);
+  await expect(app.control('Tags')).not.toBeInViewport();
+  await app.tap('Payments');
+  await expect(app.control('Attachments')).toBeInViewport({ ratio: 0.9 });
+  await app.tap('Attachments');
+  await expect(app.control('Tags')).toBeInViewport({ ratio: 0.5 });
+});
+
 test('one search finds people, jobs and documents, and tags group them', async ({ app }) => {
   await app.seed(async (book) => {
     const customerId = await book.customer('Zoë Müller', {

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChipRow } from './ChipRow';
 import { FieldFrame, type Labelled } from './Field';
 import { Text } from './Text';
@@ -95,13 +95,9 @@ export function Filter<Value>(props: ChoiceProps<Value>) {
 /** Switches between the views of one screen. */
 export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const { accent, border } = useColors();
+  const index = options.findIndex((option) => option.value === value);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bleed}
-      contentContainerStyle={styles.inset}
-    >
+    <ChipRow chosenAt={index > 0 ? index / (options.length - 1) : 0}>
       <View role="tablist" aria-label={label} style={styles.segments}>
         {options.map((option) => {
           const selected = option.value === value;
@@ -120,7 +116,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
           );
         })}
       </View>
-    </ScrollView>
+    </ChipRow>
   );
 }
 
@@ -145,8 +141,6 @@ const styles = StyleSheet.create({
   },
   chips: { flexDirection: 'row', columnGap: space.sm },
   wrapped: { flexWrap: 'wrap' },
-  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  inset: { flexGrow: 1, paddingHorizontal: space.lg },
   segments: { flexGrow: 1, flexDirection: 'row' },
   segment: {
     flexGrow: 1,
