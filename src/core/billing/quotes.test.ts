@@ -180,6 +180,16 @@ test('crediting a quote’s invoice in full does not free the quote', async () =
   await expect(book.write(convertQuote, quoteId)).rejects.toThrow('already billed');
 });
 
+test('a job says when credits have lowered what it billed', async () => {
+  const quoteId = await book.acceptedQuote(customerId, [line(5000)]);
+  const jobId = await book.write(createJobForQuote, quoteId);
+  const invoiceId = await book.write(convertQuote, quoteId);
+  const billing = () => book.read(readJobBilling, jobId);
+  expect(await billing()).toMatchObject({ billedCents: 5000, isCredited: false });
+  await book.write(issueCreditNote, { invoiceId, lineCents: [2000] });
+  expect(await billing()).toMatchObject({ billedCents: 3000, isCredited: true, unbilledCents: 0 });
+});
+
 test('a draft whose quote was withdrawn says which quote, and takes no number', async () => {
   const quoteId = await book.acceptedQuote(customerId, [line(5000)]);
   const draftId = await book.write(draftQuoteInvoice, quoteId);

@@ -16,7 +16,10 @@ export function JobDocuments({ jobId }: { jobId: string }) {
       {!sharesAnInvoice && quotedCents + billedCents > 0 && (
         <Card>
           {quotedCents > 0 && <Fact label="Quoted" value={money(quotedCents)} />}
-          <Fact label="Billed" value={money(billedCents)} />
+          <Fact
+            label={billing.isCredited ? 'Billed, after credits' : 'Billed'}
+            value={money(billedCents)}
+          />
           <Fact label="Paid" value={money(paidCents)} />
           <Fact label="Left to bill" value={money(unbilledCents)} />
         </Card>
