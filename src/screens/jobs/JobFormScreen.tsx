@@ -15,6 +15,8 @@ import { LineEditor } from '../shared/lines/LineEditor';
 import { SiteField } from '../shared/SiteField';
 import { RepeatFields, WhenFields } from './WhenFields';
 
+const STARTING_STATUS = 'Unless you choose, it is Scheduled with a date and an Enquiry without.';
+
 export function JobFormScreen() {
   const initial = useRead(readJobToEdit, useLocalSearchParams<JobStart>());
   return initial ? <JobForm initial={initial} /> : <Screen title="" />;
@@ -50,7 +52,13 @@ function JobForm({ initial }: { initial: JobToEdit }) {
         pricesIncludeTax={initial.pricesIncludeTax}
       />
       <More open={Boolean(initial.notes)}>
-        <FormChoice form={form} name="status" label="Status" options={statuses} />
+        <FormChoice
+          form={form}
+          name="status"
+          label="Status"
+          options={statuses}
+          hint={initial.id ? undefined : STARTING_STATUS}
+        />
         <FormText
           form={form}
           name="notes"

@@ -9,10 +9,7 @@ export function ClashWarning(appointment: Parameters<typeof readClashes>[1]) {
   const [first, ...others] = useRead(readClashes, appointment) ?? [];
   if (!first?.scheduledTime) return null;
   const more = others.length ? `, and ${others.length} more` : '';
-  return (
-    <Banner
-      tone="warning"
-      message={`Clashes with “${first.title}” for ${first.customerName} at ${format.time(first.scheduledTime)}${more}.`}
-    />
-  );
+  const clash = `Clashes with “${first.title}” for ${first.customerName} at ${format.time(first.scheduledTime)}${more}`;
+  // A Canadian time, "9:00 a.m.", brings its own full stop.
+  return <Banner tone="warning" message={clash.endsWith('.') ? clash : `${clash}.`} />;
 }
