@@ -24,6 +24,12 @@
         field-sizing: content;
       }
 
+      /* A phone scrolls a focused field clear, so that its error shows below it. */
+      input,
+      textarea {
+        scroll-margin-bottom: 96px;
+      }
+
       /* A covered screen keeps its size, as on a phone. With none, its list would draw every row. */
       #root div[style*='display: none'] {
         display: flex !important;
