@@ -19,6 +19,12 @@
         display: flex;
       }
 
+      /* A sideways swipe on the board is not the browser's Back. */
+      html,
+      body {
+        overscroll-behavior: none;
+      }
+
       /* A phone's multi-line fields grow with their text. */
       textarea {
         field-sizing: content;
