@@ -3,6 +3,7 @@ import { mkdirSync, readFileSync } from 'node:fs';
 import { openBook, type Book, type BookOptions } from '../../testing/book';
 import { TEST_NOW } from '../../testing/node-device';
 import { makePortable } from '../../testing/portable';
+import { untilIdle, watchDatabase } from './idle';
 
 export { expect };
 
@@ -70,6 +71,7 @@ export class App {
   async tap(...names: Name[]) {
     for (const name of names) {
       await this.control(name).last().tap();
+      await untilIdle(this.page);
       this.taps += 1;
     }
   }
@@ -128,6 +130,7 @@ export const test = base.extend<{ app: App }>({
     await page.addInitScript(
       'window.openedLinks = []; window.open = (url) => void openedLinks.push(url)',
     );
+    await watchDatabase(page);
     const app = new App(page, info);
     await provide(app);
     expect(app.errors).toEqual([]);
