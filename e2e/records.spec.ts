@@ -11,6 +11,7 @@ test('duplicates are found, compared and merged', async ({ app }) => {
       email: 'dana@example.com',
     });
     await book.invoice(copy, [line(8000)]);
+    await book.customer('Sample Lettings');
     await book.write(saveLead, { name: 'Mrs Sample', phone: '555 0199' });
     await book.write(saveLead, { name: 'Lee Lodger', phone: '555 0199' });
   });
@@ -36,6 +37,13 @@ test('duplicates are found, compared and merged', async ({ app }) => {
   await app.fill({ 'Search leads and customers': 'mrs' });
   await app.tap(/^Mrs Sample/, 'Merge', 'Merge them');
   await app.sees(/^Merged with the lead Mrs Sample/);
+
+  await app.tap('More actions', 'Merge duplicate');
+  await app.fill({ 'Search leads and customers': 'lettings' });
+  await app.tap(/^Sample Lettings/, 'Keep the other one', 'Merge', 'Merge them');
+  await app.sees('Sample Lettings', '$80.00', /^Merged with the customer Dana Sample/);
+  await app.tap('Back');
+  await app.sees('Duplicates');
 });
 
 test('records are archived, restored and deleted', async ({ app }) => {

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import type { ContactRef } from '../../core/contacts/contact-fields';
 import { markDifferent } from '../../core/contacts/duplicate-pairs';
 import { mergeContacts } from '../../core/records/merge';
 import { previewMerge, type MergeRow } from '../../core/records/merge-preview';
+import type { Owner } from '../../core/timeline/owner';
 import { useAction } from '../../hooks/useAction';
 import { useRead } from '../../hooks/useRead';
 import { Badge } from '../../ui/Badge';
@@ -16,13 +16,15 @@ import { Inline, Stack } from '../../ui/layout';
 import { Screen, useGoBack } from '../../ui/Screen';
 import { Compact, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { useToast } from '../../ui/Toast';
-import { RECORD_KINDS, recordPath } from './record-routes';
+import { RECORD_KINDS } from './record-routes';
 
-export function MergePreview({ pair }: { pair: [ContactRef, ContactRef] }) {
-  const router = useRouter();
+interface MergePreviewProps {
+  pair: [ContactRef, ContactRef];
+  onMerged: (kept: Owner) => void;
+}
+
+export function MergePreview({ pair, onMerged }: MergePreviewProps) {
   const dialog = useDialog();
-  const toast = useToast();
   const goBack = useGoBack();
   const { run, pending } = useAction();
   const [[keep, duplicate], setOrder] = useState(pair);
@@ -41,12 +43,7 @@ export function MergePreview({ pair }: { pair: [ContactRef, ContactRef] }) {
         }))
       )
         return;
-      const owner = await store.write(mergeContacts, keep, duplicate);
-      goBack();
-      toast({
-        message: 'Merged',
-        action: { label: 'Open', onPress: () => router.navigate(recordPath(owner)) },
-      });
+      onMerged(await store.write(mergeContacts, keep, duplicate));
     });
 
   const keepApart = () =>
