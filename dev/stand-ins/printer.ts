@@ -1,9 +1,14 @@
+import { refuse } from '../../src/core/base/refusal';
 import type { Printer } from '../../src/core/base/services/printer';
 import { writeBlob } from './files';
 
 export const printer: Printer = {
   async toPdf({ html }, path) {
-    const response = await fetch('/pdf', { method: 'POST', body: html });
+    const response = await fetch('/pdf', { method: 'POST', body: html }).catch(() =>
+      refuse(
+        'In a browser the dev server makes PDFs, and it cannot be reached. Print still works.',
+      ),
+    );
     if (!response.ok) throw new Error(`The dev server answered ${response.status}`);
     await writeBlob(path, await response.blob());
   },

@@ -60,7 +60,7 @@ export function readTable(bytes: Uint8Array, encoding = 'utf-8'): Table | 'garbl
   if (rows.length === 0) refuse('This file has no rows to import.');
   if (rows.length > MAX_ROWS) {
     refuse(
-      `This file has ${rows.length} ${unit}s, and the limit is 5,000. Split it, and import each part.`,
+      `This file has ${rows.length.toLocaleString('en')} ${unit}s, and the limit is 5,000. Split it, and import each part.`,
     );
   }
   return table;
