@@ -1,17 +1,20 @@
+import type { Locator } from '@playwright/test';
 import { saveCampaign } from '../src/core/campaigns/campaigns';
 import { saveLead } from '../src/core/contacts/leads';
 import { saveFollowUp } from '../src/core/follow-ups/follow-ups';
 import { expect, test, type App } from './support/app';
+import { trace } from './support/touch';
 
 const LEE = { name: 'Lee Sample', phone: '202 555 0111', estValueCents: 120_000 };
 
 const column = (app: App, stage: string) =>
   app.page.getByRole('group', { name: stage, exact: true });
 
-/** Holds a card's grip with one finger, waits at the right edge for a column, and drops it there. */
-async function dragCard(app: App, name: string, stage: string) {
+/** Takes a card with one finger, waits at the right edge for a column, and drops it there. */
+async function dragCard(app: App, part: Locator, stage: string, { holdMs = 0 } = {}) {
   const { page } = app;
-  const grip = await page.getByRole('img', { name: `Drag ${name}` }).boundingBox();
+  await part.tap({ trial: true });
+  const grip = await part.boundingBox();
   const session = await page.context().newCDPSession(page);
   const y = grip.y + grip.height / 2;
   const touch = (type, x?: number) =>
@@ -20,6 +23,7 @@ async function dragCard(app: App, name: string, stage: string) {
   const nearEdge = page.viewportSize().width - 42;
 
   await touch('touchStart', start);
+  await page.waitForTimeout(holdMs);
   for (let x = start + 10; x < nearEdge; x += 10) await touch('touchMove', x);
   await touch('touchMove', nearEdge);
   const left = async () => (await column(app, stage).boundingBox()).x;
@@ -79,7 +83,7 @@ test('check 4: dragging a lead from New to Qualified moves it and logs it', asyn
   await expect(column(app, 'New')).toContainText('1 lead · $1,200.00');
   await app.sees('$1,200.00 · Added today', /^Tomorrow, 9:00/);
 
-  await dragCard(app, 'Lee Sample', 'Qualified');
+  await dragCard(app, app.page.getByRole('img', { name: 'Drag Lee Sample' }), 'Qualified');
   await expect(column(app, 'Qualified')).toContainText(/1 lead · \$1,200\.00.*Lee Sample/);
   await expect(column(app, 'New')).toContainText('0 leads · $0.00');
   await app.tap(/^Lee Sample/);
@@ -88,6 +92,26 @@ test('check 4: dragging a lead from New to Qualified moves it and logs it', asyn
   await app.tap('Back', 'Move Lee Sample to', 'Won', 'Convert to customer');
   await column(app, 'Won').scrollIntoViewIfNeeded();
   await expect(column(app, 'Won').getByRole('img', { name: 'Converted and locked' })).toBeVisible();
+});
+
+test('a swipe across a card scrolls the board, and holding it first drags it', async ({
+  app,
+  page,
+}) => {
+  await app.seed((book) => book.write(saveLead, LEE));
+  await app.open('/leads?view=board');
+  const card = app.control(/^Lee Sample/);
+  const { x, y } = await card.boundingBox();
+  await trace(
+    app,
+    [160, 130, 100, 70, 40].map((across) => ({ x: x + across, y: y + 20 })),
+  );
+  await expect.poll(async () => (await card.boundingBox()).x).toBeLessThan(x - 50);
+  await expect(column(app, 'New')).toContainText('1 lead');
+
+  await page.reload();
+  await dragCard(app, card, 'Qualified', { holdMs: 700 });
+  await expect(column(app, 'Qualified')).toContainText(/1 lead.*Lee Sample/);
 });
 
 test('check 5: converting makes a linked customer and locks the lead to Won', async ({ app }) => {

@@ -25,6 +25,11 @@
         overscroll-behavior: none;
       }
 
+      /* A card that drags only after a hold still scrolls with a swipe, as on a phone. */
+      [style*='touch-action: none']:has(> button) {
+        touch-action: manipulation !important;
+      }
+
       /* A phone's multi-line fields grow with their text. */
       textarea {
         field-sizing: content;

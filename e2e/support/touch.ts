@@ -8,7 +8,7 @@ interface Point {
 const REST_MS = 200;
 
 /** Puts one finger down, moves it through the points and lifts it, as the browser's own touch. */
-async function trace({ page }: App, [start, ...rest]: Point[]) {
+export async function trace({ page }: App, [start, ...rest]: Point[]) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   for (const point of rest) {

@@ -8,6 +8,9 @@ import { IconButton } from './Button';
 import { Compact, Text } from './Text';
 import { contentWidth, size, space, useColors } from './theme';
 
+/** For the focused field's error, or its first suggestion. */
+const ROOM_BELOW_FIELD = 96;
+
 export interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -78,7 +81,7 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           style={styles.fill}
-          bottomOffset={footerHeight + space.xxl}
+          bottomOffset={footerHeight + ROOM_BELOW_FIELD}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >

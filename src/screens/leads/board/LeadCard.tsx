@@ -4,7 +4,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { LeadSummary } from '../../../core/contacts/lead-list';
 import { useBusiness } from '../../../hooks/app';
 import { IconButton } from '../../../ui/Button';
@@ -15,6 +14,7 @@ import { radius, size, space, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useDueWording } from '../../follow-ups/useDueWording';
 import { leadAge } from '../LeadRow';
+import { DragAfterHold, DragAtOnce } from './draggables';
 import type { DragHandlers } from './useCardDrag';
 
 function Summary({ lead }: { lead: LeadSummary }) {
@@ -49,25 +49,6 @@ function Summary({ lead }: { lead: LeadSummary }) {
   );
 }
 
-/** Only the grip drags, so a swipe anywhere else on a card still scrolls the board. */
-function Grip({ lead, drag }: { lead: LeadSummary; drag: DragHandlers }) {
-  const pan = usePanGesture({
-    runOnJS: true,
-    // It must claim the touch before a scroller does.
-    minDistance: 1,
-    onActivate: (finger) => drag.lift(lead, finger),
-    onUpdate: (finger) => drag.follow(finger),
-    onDeactivate: (finger) => drag.drop(lead, finger),
-  });
-  return (
-    <GestureDetector gesture={pan}>
-      <View role="img" aria-label={`Drag ${lead.name}`} style={styles.grip}>
-        <Icon glyph={GripVertical} ink="muted" />
-      </View>
-    </GestureDetector>
-  );
-}
-
 export interface CardActions {
   drag: DragHandlers;
   onMove: (lead: LeadSummary) => void;
@@ -89,16 +70,29 @@ export function LeadCard({
         isLifted && styles.lifted,
       ]}
     >
-      <Touchable style={styles.summary} onPress={() => router.push(`/lead/${lead.id}`)}>
-        <Summary lead={lead} />
-      </Touchable>
+      <DragAfterHold lead={lead} drag={drag}>
+        <View style={styles.fill}>
+          {/* A long press lifts the card, and so must not open it. */}
+          <Touchable
+            style={styles.summary}
+            onPress={() => router.push(`/lead/${lead.id}`)}
+            onLongPress={() => undefined}
+          >
+            <Summary lead={lead} />
+          </Touchable>
+        </View>
+      </DragAfterHold>
       {lead.customerId ? (
         <View accessible role="img" aria-label="Converted and locked" style={styles.grip}>
           <Icon glyph={Lock} ink="muted" size={18} />
         </View>
       ) : (
         <View>
-          <Grip lead={lead} drag={drag} />
+          <DragAtOnce lead={lead} drag={drag}>
+            <View role="img" aria-label={`Drag ${lead.name}`} style={styles.grip}>
+              <Icon glyph={GripVertical} ink="muted" />
+            </View>
+          </DragAtOnce>
           <IconButton
             label={`Move ${lead.name} to`}
             icon={ArrowRightLeft}
@@ -130,6 +124,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  fill: { flex: 1, flexDirection: 'row' },
   summary: { flex: 1, gap: 2, paddingVertical: space.md, paddingLeft: space.md },
   grip: {
     width: size.target,
