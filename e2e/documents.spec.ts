@@ -1,3 +1,4 @@
+import { saveDraft } from '../src/core/billing/drafts';
 import { line } from '../testing/book';
 import { expect, test } from './support/app';
 import { readPdf } from './support/pdf';
@@ -233,4 +234,31 @@ test('a second tab says why it cannot open', async ({ app, context }) => {
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText(/open in another tab/)).toBeVisible({ timeout: 90_000 });
+});
+
+test('a discount that makes no sense in yen is kept for the % that follows', async ({ app }) => {
+  await app.seed((book) => book.customer(), { business: { currency: 'JPY' } });
+  await app.open();
+  await app.tap('New', 'Invoice', 'Add a discount');
+  await app.fill({ 'Unit price': '8000', Discount: '2.5' });
+  await app.tap('%');
+  await app.seesFact('Discount 2.5%', '-¥200');
+  await app.tap('JPY');
+  await app.sees('Use a whole number.');
+  await app.tap('%');
+  await app.seesFact('Total', '¥8,580');
+  await app.sees('Saved');
+});
+
+test('a deposit typed as a percentage can become an amount', async ({ app }) => {
+  const id = await app.seed(async (book) =>
+    book.acceptedQuote(await book.customer(), [line(200_000)]),
+  );
+  await app.open(`/document/stage?id=${id}`);
+  await app.fill({ Percentage: '500' });
+  await app.sees('Only $2,000.00 is left to bill.');
+  await app.tap('An amount');
+  await app.seesFact('Total', '$500.00');
+  await app.tap('Issue invoice');
+  await app.sees('Invoice INV-0001', '$500.00');
 });

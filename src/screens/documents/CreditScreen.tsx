@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { attempt, Refusal } from '../../core/base/refusal';
+import { attempt } from '../../core/base/refusal';
 import {
   creditFigures,
   issueCreditNote,
@@ -93,9 +93,10 @@ function CreditForm({ creditable }: { creditable: Creditable }) {
 function CreditTotals({ form, creditable }: { form: Form<CreditInput>; creditable: Creditable }) {
   const format = useFormat();
   const amounts = useWatch({ control: form.control, name: 'lineCents' });
+  const { pricesIncludeTax } = creditable.invoice;
   const figures =
     amounts.every((cents) => cents >= 0) &&
-    attempt(() => creditFigures(creditable, amounts, format));
-  if (!figures || figures instanceof Refusal) return null;
-  return <Totals figures={{ ...figures, pricesIncludeTax: creditable.invoice.pricesIncludeTax }} />;
+    amounts.some((cents) => cents > 0) &&
+    attempt(() => ({ ...creditFigures(creditable, amounts, format), pricesIncludeTax }));
+  return figures && <Totals figures={figures} />;
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { attempt, Refusal } from '../../core/base/refusal';
+import { attempt } from '../../core/base/refusal';
 import {
   billStage,
   readStaging,
@@ -13,9 +13,9 @@ import { useFormat } from '../../hooks/app';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { Card } from '../../ui/Card';
-import { Choice, optionsFrom } from '../../ui/Choice';
+import { optionsFrom } from '../../ui/Choice';
 import { Fact } from '../../ui/Row';
-import { FormNumber, FormText } from '../shared/form/fields';
+import { FormChoice, FormNumber, FormText } from '../shared/form/fields';
 import { FormScreen } from '../shared/form/FormScreen';
 import { Totals } from './Totals';
 
@@ -42,7 +42,12 @@ function StageForm({ staging }: { staging: Staging }) {
     onSaved: (id) => router.replace(`/document/${id}`),
   });
   const [kind, value] = useWatch({ control: form.control, name: ['kind', 'value'] });
-  const figures = value > 0 && attempt(() => stageFigures(staging, { kind, value }, format));
+  const figures =
+    value > 0 &&
+    attempt(() => ({
+      ...stageFigures(staging, { kind, value }, format),
+      pricesIncludeTax: quote.pricesIncludeTax,
+    }));
 
   return (
     <FormScreen
@@ -56,17 +61,8 @@ function StageForm({ staging }: { staging: Staging }) {
         <Fact label="Left to bill" value={format.money(unbilledCents)} />
       </Card>
       <FormText form={form} name="description" label="Description" />
-      <Choice
-        label="Bill"
-        options={KINDS}
-        value={kind}
-        onChange={(chosen) => {
-          if (chosen !== kind) form.setValue('value', 0);
-          form.setValue('kind', chosen);
-        }}
-      />
+      <FormChoice form={form} name="kind" label="Bill" options={KINDS} />
       <FormNumber
-        key={kind}
         form={form}
         name="value"
         empty={0}
@@ -74,9 +70,7 @@ function StageForm({ staging }: { staging: Staging }) {
           ? { label: 'Percentage', unit: 'percent' }
           : { label: 'Amount, including tax', unit: 'money' })}
       />
-      {figures && !(figures instanceof Refusal) && (
-        <Totals figures={{ ...figures, pricesIncludeTax: quote.pricesIncludeTax }} />
-      )}
+      {figures && <Totals figures={figures} />}
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { fixedDecimal, parseDecimal, shortDecimal } from '../../../core/base/decimal';
 import { PERCENT_DECIMALS, QUANTITY_DECIMALS } from '../../../core/base/money';
 import { useFormat } from '../../../hooks/app';
@@ -31,20 +31,32 @@ export function DecimalField({
   const write = (number: number) =>
     (unit === 'money' ? fixedDecimal : shortDecimal)(number, decimals, decimalMark);
 
+  function read(text: string): { text: string; value: number | null; problem?: string } {
+    const number = unit === 'percent' ? text.replace('%', '') : text;
+    const parsed = number.trim() ? parseDecimal(number, decimals, decimalMark) : { value: empty };
+    return { text, value: NaN, ...parsed };
+  }
+
   // What was typed stays as typed, until something else changes the value.
-  const [typed, setTyped] = useState<{ text: string; value: number | null; problem?: string }>();
+  const [typedText, setTypedText] = useState<string>();
   const [hasLeft, setHasLeft] = useState(false);
+  const typed = typedText === undefined ? undefined : read(typedText);
   const current = typed && Object.is(typed.value, value) ? typed : undefined;
   const isBlank = value === null || value === empty || Number.isNaN(value);
 
   function type(text: string) {
-    const number = unit === 'percent' ? text.replace('%', '') : text;
-    const read = number.trim() ? parseDecimal(number, decimals, decimalMark) : { value: empty };
-    const next = { text, value: NaN, ...read };
-    setTyped(next);
+    setTypedText(text);
     setHasLeft(false);
-    onChange(next.value);
+    onChange(read(text).value);
   }
+
+  // Text that was typed before its unit was chosen, such as 10%, counts in that unit.
+  const lastUnit = useRef(unit);
+  const reread = useEffectEvent(() => {
+    if (typed && unit !== lastUnit.current) onChange(typed.value);
+    lastUnit.current = unit;
+  });
+  useLayoutEffect(() => reread(), [unit]);
 
   return (
     <Field
