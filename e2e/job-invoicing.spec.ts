@@ -28,6 +28,30 @@ test('choosing a job on a blank invoice brings its lines, with the tax they incl
   await app.seesFact('Includes Sales tax 10%', '$5.00');
 });
 
+test('a job’s lines and site leave with it, and typed lines stay', async ({ app }) => {
+  await app.seed(async (book) => {
+    const customerId = await book.customer();
+    await book.customer('Ben Sample');
+    await addJob(book, { customerId, title: 'Tap', siteAddress: 'Flat 1', lines: [line(1000)] });
+    await addJob(book, { customerId, title: 'Sink', siteAddress: 'Flat 2', lines: [line(9000)] });
+  });
+  await app.open();
+  await app.tap('New', 'Invoice', /^Customer:/, /^Dana Sample/, 'Job: No job', 'Tap');
+  await app.tap('Job: Tap', 'Sink');
+  await app.seesFact('Total', '$90.00');
+  await app.fill({ 'Unit price': '75' });
+  await app.tap('Job: Sink', 'Tap');
+  await app.control('Job: Tap').waitFor();
+  await app.seesFact('Total', '$75.00');
+
+  await app.tap('Back', 'Money', /^Dana Sample/);
+  await expect(app.field('Site address')).toHaveValue('Flat 1');
+  await app.tap(/^Customer:/, /^Ben Sample/);
+  await expect(app.field('Site address')).toHaveValue('');
+  await app.tap('Issue invoice');
+  await app.sees('Invoice INV-0001', '$75.00');
+});
+
 async function visits(
   book: Book,
   name: string,

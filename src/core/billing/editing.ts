@@ -2,7 +2,7 @@ import { readCustomer } from '../contacts/customers';
 import { readLead } from '../contacts/leads';
 import type { Reader } from '../db/store';
 import { readJob } from '../jobs/jobs';
-import { singleLine } from '../pricing/lines';
+import { areSameLines, hasContent, singleLine } from '../pricing/lines';
 import { NO_DISCOUNT } from '../pricing/totals';
 import { readProfile } from '../settings/profile';
 import { readDocument, readDocumentHead } from './documents';
@@ -94,6 +94,20 @@ async function newDraft(r: Reader, start: DraftStart): Promise<Draft> {
     pricesIncludeTax: priced.pricesIncludeTax,
     discount: NO_DISCOUNT,
     lines: priced.lines,
+  };
+}
+
+/**
+ * What follows a draft from one job to another, given how a draft for each would begin. Whatever
+ * is blank or came with the old job is replaced, and whatever was typed stays.
+ */
+export function followJob(draft: Draft, from: Draft, to: Draft) {
+  const takesSite = !draft.siteAddress || draft.siteAddress === from.siteAddress;
+  const takesLines =
+    to.jobId !== null && (!draft.lines.some(hasContent) || areSameLines(draft.lines, from.lines));
+  return {
+    siteAddress: (takesSite ? to : draft).siteAddress,
+    priced: takesLines ? { lines: to.lines, pricesIncludeTax: to.pricesIncludeTax } : null,
   };
 }
 

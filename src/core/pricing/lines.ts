@@ -32,5 +32,9 @@ export const singleLine = (
   taxRateId,
 });
 
+export const areSameLines = (a: Line[], b: Line[]) =>
+  a.length === b.length &&
+  a.every((line, index) => LINE_COLUMNS.every((key) => line[key] === b[index]?.[key]));
+
 /** A line that was added and never filled in is not worth keeping. */
 export const hasContent = (line: Line) => line.description.trim() !== '' || line.unitCents !== 0;

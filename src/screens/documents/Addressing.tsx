@@ -1,8 +1,13 @@
 import { useRouter } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import type { Draft } from '../../core/billing/drafts';
-import { readDraftToEdit, readLinkableJobs, type DraftToEdit } from '../../core/billing/editing';
-import { hasContent } from '../../core/pricing/lines';
+import {
+  followJob,
+  readDraftToEdit,
+  readLinkableJobs,
+  type DraftToEdit,
+} from '../../core/billing/editing';
+import type { Store } from '../../core/db/store';
 import { useFormat } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import type { Form } from '../../hooks/useFormValues';
@@ -17,6 +22,7 @@ import { useField } from '../shared/form/fields';
 /** Who a draft is for and, when they have jobs waiting, which job. */
 export function Addressing({ form, editing }: { form: Form<Draft>; editing: DraftToEdit }) {
   const [customer] = useField(form, 'customerId');
+  const { run } = useAction();
   const { tiedTo, draft } = editing;
   if (tiedTo !== null) {
     const path = draft.customerId
@@ -29,13 +35,28 @@ export function Addressing({ form, editing }: { form: Form<Draft>; editing: Draf
       <CustomerField
         {...customer}
         onChange={(id) => {
-          if (id !== customer.value) form.setValue('jobId', null);
+          if (id !== customer.value) run((store) => linkJob(store, form, null));
           customer.onChange(id);
         }}
       />
       <JobField form={form} customerId={customer.value} />
     </>
   );
+}
+
+async function linkJob(store: Store, form: Form<Draft>, jobId: string | null) {
+  const oldId = form.getValues('jobId');
+  if (jobId === oldId) return;
+  const startedFrom = async (id: string | null) =>
+    (await store.read(readDraftToEdit, { id: store.newId(), jobId: id ?? undefined })).draft;
+  const from = await startedFrom(oldId);
+  const to = await startedFrom(jobId);
+  const { siteAddress, priced } = followJob(form.getValues(), from, to);
+  form.setValue('jobId', jobId);
+  form.setValue('siteAddress', siteAddress);
+  if (!priced) return;
+  form.setValue('pricesIncludeTax', priced.pricesIncludeTax);
+  form.setValue('lines', priced.lines);
 }
 
 /** Issuing freezes their details, so this is the last chance to mend them. */
@@ -67,15 +88,7 @@ function JobField({ form, customerId }: { form: Form<Draft>; customerId: string 
         title: 'Job',
         options: [...options, { id: null, label: 'No job' }],
       });
-      if (!chosen) return;
-      field.onChange(chosen.id);
-      if (!chosen.id) return;
-      // Whatever is still blank is filled as if the draft had been started from the job.
-      const { draft } = await store.read(readDraftToEdit, { id: store.newId(), jobId: chosen.id });
-      if (!form.getValues('siteAddress')) form.setValue('siteAddress', draft.siteAddress);
-      if (form.getValues('lines').some(hasContent)) return;
-      form.setValue('pricesIncludeTax', draft.pricesIncludeTax);
-      form.setValue('lines', draft.lines);
+      if (chosen) await linkJob(store, form, chosen.id);
     });
 
   return (

@@ -23,7 +23,9 @@ interface DraftProps {
 
 export function DraftFields({ form, editing }: DraftProps) {
   const { profile, format, today } = useBusiness();
-  const { type, discount } = editing.draft;
+  const { type, discount, siteAddress, orderReference } = editing.draft;
+  // While the customer can still change, what was meant for this one must stay in sight.
+  const showsMore = editing.tiedTo === null && Boolean(siteAddress ?? orderReference);
   const [customerId, issueDate, pricesIncludeTax] = useWatch({
     control: form.control,
     name: ['customerId', 'issueDate', 'pricesIncludeTax'],
@@ -43,7 +45,7 @@ export function DraftFields({ form, editing }: DraftProps) {
         type={type}
         none={`Usual terms: ${format.date(usual.dueDate)}`}
       />
-      <More>
+      <More open={showsMore}>
         <FormDate form={form} name="issueDate" label="Date" none="Day of issue" />
         {type === 'invoice' && (
           <FormDate form={form} name="supplyDate" label="Date of supply" none="Not shown" />
@@ -74,7 +76,6 @@ function DiscountField({ form }: Pick<DraftProps, 'form'>) {
     <Inline gap="md" align="flex-start">
       <Stack fill>
         <FormNumber
-          key={kind}
           form={form}
           name="discount.value"
           label="Discount"

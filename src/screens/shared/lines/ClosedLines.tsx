@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { Line } from '../../../core/db/tables/pricing';
-import { LINE_COLUMNS } from '../../../core/pricing/lines';
+import { areSameLines } from '../../../core/pricing/lines';
 import { Ruled } from '../../../ui/Card';
 import { LineRow } from './LineRow';
 
@@ -13,10 +13,7 @@ interface ClosedLinesProps {
 
 // The form copies its values at every key, so lines are compared by what they hold.
 const areSame = (a: ClosedLinesProps, b: ClosedLinesProps) =>
-  a.first === b.first &&
-  a.onOpen === b.onOpen &&
-  a.lines.length === b.lines.length &&
-  a.lines.every((line, index) => LINE_COLUMNS.every((key) => line[key] === b.lines[index]?.[key]));
+  a.first === b.first && a.onOpen === b.onOpen && areSameLines(a.lines, b.lines);
 
 /** The run of lines above or below the open one. Typing does not redraw it. */
 export const ClosedLines = memo(function ClosedLines({ lines, first, onOpen }: ClosedLinesProps) {
