@@ -262,3 +262,15 @@ test('a deposit typed as a percentage can become an amount', async ({ app }) => 
   await app.tap('Issue invoice');
   await app.sees('Invoice INV-0001', '$500.00');
 });
+
+test('the hundredth line says that it is the last', async ({ app }) => {
+  const lines = Array.from({ length: 99 }, () => line(100));
+  const id = await app.seed((book) => book.write(saveDraft, { type: 'invoice', lines }));
+  await app.open(`/document/edit?id=${id}`);
+  await app.tap('Add line');
+  await app.fill({ Description: 'Permit' });
+  await app.sees('Saved', 'There can be at most 100 lines.');
+  await expect(app.control('Add line')).toHaveCount(0);
+  await app.tap('Remove line');
+  await expect(app.control('Add line')).toBeVisible();
+});

@@ -60,8 +60,6 @@ export function LineEditor<Values extends WithLines>({
   );
 
   function add() {
-    if (lines.length >= MAX_LINES)
-      return setError('lines', { message: `There can be at most ${MAX_LINES} lines.` });
     if (openLine(lines.length, true)) onChange([...lines, singleLine('', 0, startingRateId)]);
   }
 
@@ -103,7 +101,11 @@ export function LineEditor<Values extends WithLines>({
         {after.length > 0 && (
           <ClosedLines key="after" lines={after} first={index + 1} onOpen={openLine} />
         )}
-        <Row icon={Plus} ink="accent" title="Add line" onPress={add} />
+        {lines.length < MAX_LINES ? (
+          <Row icon={Plus} ink="accent" title="Add line" onPress={add} />
+        ) : (
+          <Row ink="muted" title={`There can be at most ${MAX_LINES} lines.`} />
+        )}
       </Rows>
       <FieldError message={error} />
     </Section>
