@@ -38,10 +38,37 @@ test('a part payment also keeps its amount when it is spread over several', asyn
   });
   await app.open(`/document/${id}`);
   await app.tap('Record payment');
+  await app.fill({ Amount: '30.005' });
+  await app.tap(/^Pay several invoices/);
+  await app.sees('Use at most 2 decimals.', /^Not saved/);
   await app.fill({ Amount: '30' });
   await app.tap(/^Pay several invoices/);
   await expect(app.field('Invoice INV-0002')).toHaveValue('20.00');
   await expect(app.field('Amount')).toHaveValue('30.00');
+});
+
+test('a payment spread by hand stays so when its amount is corrected', async ({ app }) => {
+  const customerId = await app.seed(async (book) => {
+    const customer = await book.customer();
+    for (const cents of [9000, 5000, 7000]) await book.invoice(customer, [line(cents)]);
+    return customer;
+  });
+  await app.open(`/customer/${customerId}`);
+  await app.tap('Record payment');
+  await app.fill({ 'Invoice INV-0002': '1' });
+  await app.tap('Oldest first');
+  await expect(app.field('Invoice INV-0002')).toHaveValue('50.00');
+
+  await app.fill({ 'Invoice INV-0001': '5' });
+  await app.tap('Save');
+  await app.sees('The amounts on the invoices add up to $125.00.');
+  await app.fill({ 'Invoice INV-0001': '' });
+  await app.sees('These add up to $120.00.');
+  await expect(app.text(/\$125\.00/)).toHaveCount(0);
+  await app.field('Amount').clear();
+  await app.field('Amount').pressSequentially('120');
+  await app.tap('Save');
+  await app.sees('Payment received for INV-0002, INV-0003');
 });
 
 test('taps: an overdue invoice is chased in 3', async ({ app }) => {

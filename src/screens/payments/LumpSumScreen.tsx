@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { counted } from '../../core/base/format';
+import { sumBy } from '../../core/base/money';
 import { readAccount, type Account } from '../../core/billing/payment-forms';
 import { recordLumpSum, spreadOldestFirst } from '../../core/billing/payments';
 import { documentName } from '../../core/billing/wording';
@@ -53,26 +55,49 @@ function LumpSumForm({ account }: { account: Account }) {
     onSaved: useAfterPayment(),
   });
   const [amount, amountRef] = useField(form, 'amountCents');
+  const allocations = useWatch({ control: form.control, name: 'allocations' });
+  const allocatedCents = sumBy(allocations, (allocation) => allocation.amountCents || 0);
+  const oldestFirst = (cents: number | null) =>
+    spreadOldestFirst(cents && cents > 0 ? cents : 0, invoices);
+  const spread = (cents: number | null) => form.setValue('allocations', oldestFirst(cents));
+  const isByHand = oldestFirst(amount.value).some(
+    (usual, index) => usual.amountCents !== allocations[index]?.amountCents,
+  );
 
-  function spread(cents: number | null) {
+  function changeAmount(cents: number | null) {
     amount.onChange(cents);
-    form.setValue('allocations', spreadOldestFirst(cents && cents > 0 ? cents : 0, invoices));
+    if (!isByHand) spread(cents);
   }
+
+  // The amount's error quotes this sum, and must not outlive it.
+  const { clearErrors } = form;
+  useEffect(() => clearErrors('amountCents'), [clearErrors, allocatedCents]);
 
   return (
     <FormScreen form={form} title="Record payment" subtitle={customer.name}>
       <DecimalField
         {...amount}
         ref={amountRef}
-        onChange={spread}
+        onChange={changeAmount}
         label="Amount"
         unit="money"
         hint={`${format.money(owedCents)} is owed on ${counted(invoices.length, 'invoice')}.`}
       />
       <PaidFields form={form} />
       {invoices.length > 1 && (
-        <Section title="Paid towards">
-          <Text variant="caption">Oldest first. Change any amount to spread it differently.</Text>
+        <Section
+          title="Paid towards"
+          action={
+            isByHand && (
+              <Button kind="quiet" label="Oldest first" onPress={() => spread(amount.value)} />
+            )
+          }
+        >
+          <Text variant="caption">
+            {isByHand
+              ? `These add up to ${format.money(allocatedCents)}.`
+              : 'Oldest first. Change any amount to spread it differently.'}
+          </Text>
           <Card>
             {invoices.slice(0, limit).map((invoice, index) => (
               <FormNumber

@@ -30,6 +30,8 @@ function PaymentForm({ invoice, amountCents, otherOwedCents, method }: Payable) 
   });
   function paySeveral() {
     const { method, date, reference, amountCents: typed } = form.getValues();
+    // An unreadable amount would become all that is owed. Saving marks it instead.
+    if (Number.isNaN(typed)) return form.submit();
     const cents = typed > 0 && typed !== amountCents ? typed : undefined;
     form.liftGuard();
     router.replace({
