@@ -73,6 +73,29 @@ test('recorded work is added once, at listed prices restated for the invoice', a
   ]);
 });
 
+test('recorded work is taxed at the customer’s own rate', async () => {
+  const { book, finished } = await openRound();
+  const taxRateId = await book.write(saveTaxRate, { parts: [{ name: 'County', ppm: 50_000 }] });
+  const jobId = await finished({ customerId: await book.customer('Ben Sample', { taxRateId }) });
+  await book.invoice(await book.customer('Cy Sample'), [line(8000, book.tax, 1, 'Labour (hours)')]);
+  await fillReport(book, await book.write(addReport, jobId, 'workOrder'), { minutesSpent: 60 });
+
+  const id = await book.write(draftJobInvoiceWith, jobId, { time: true });
+  expect((await book.document(id)).lines[1]).toEqual(line(8000, taxRateId, 1, 'Labour (hours)'));
+});
+
+test('recorded time includes what a running timer has counted', async () => {
+  const book = await openBook();
+  const jobId = await addJob(book, { lines: [line(4000)] });
+  await fillReport(book, await book.write(addReport, jobId, 'workOrder'), {
+    minutesSpent: 30,
+    timerStartedAt: new Date(book.device.now().getTime() - 2 * 3_600_000).toISOString(),
+  });
+
+  const id = await book.write(draftJobInvoiceWith, jobId, { time: true });
+  expect((await book.document(id)).lines[1]).toEqual(line(0, book.tax, 2.5, 'Labour (hours)'));
+});
+
 test('many visits go on one invoice, dated and in order, and voiding it frees them', async () => {
   const { book, customerId, finished, waiting } = await openRound();
   const later = await finished({ scheduledOn: '2027-03-08', siteAddress: 'Flat 2\nFairbrook' });

@@ -1,3 +1,4 @@
+import type { Timestamp } from '../base/calendar';
 import { sumBy } from '../base/money';
 import { refuse } from '../base/refusal';
 import type { Reader, Writer } from '../db/store';
@@ -75,8 +76,8 @@ export async function draftJobInvoice(w: Writer, jobId: string): Promise<string>
 }
 
 /** The time and materials to offer for a job's first invoice. Null with none, or once it is begun. */
-export async function readWorkToOffer(r: Reader, jobId: string) {
-  const work = await readRecordedWork(r, jobId);
+export async function readWorkToOffer(r: Reader, jobId: string, now?: Timestamp) {
+  const work = await readRecordedWork(r, jobId, now);
   const hasWork = work.minutes > 0 || work.materials.length > 0;
   if (!hasWork || (await readDraftId(r, jobId))) return null;
   const invoiced = await r.db
@@ -90,10 +91,10 @@ export async function readWorkToOffer(r: Reader, jobId: string) {
 
 /** Like `draftJobInvoice`, with the chosen recorded work as further lines of a new draft. */
 export async function draftJobInvoiceWith(w: Writer, jobId: string, choice: RecordedChoice) {
-  const isOffered = await readWorkToOffer(w, jobId);
+  const work = await readWorkToOffer(w, jobId, w.now);
   const id = await draftJobInvoice(w, jobId);
-  if (!isOffered) return id;
+  if (!work) return id;
   const draft = toDraft(await readDocument(w, id));
-  const recorded = await readRecordedLines(w, jobId, choice, draft);
+  const recorded = await readRecordedLines(w, work, choice, draft);
   return saveDraft(w, { ...draft, lines: [...draft.lines, ...recorded] });
 }

@@ -15,18 +15,18 @@ async function belongsToPlace(r: Reader, taxRateId: string): Promise<boolean> {
   return (await customers.limit(1).executeTakeFirst()) !== undefined;
 }
 
-/**
- * Saved and earlier lines that match what is typed. One that was sold in another tax area takes
- * this customer's rate. One with a reduced rate, or none, keeps it.
- */
+/** An item sold in another tax area takes the local rate. One with a reduced rate, or none, keeps it. */
+export async function readRateHere(r: Reader, soldAtId: string | null, localRateId: string | null) {
+  if (!soldAtId || !localRateId || soldAtId === localRateId) return soldAtId;
+  return (await belongsToPlace(r, soldAtId)) ? localRateId : soldAtId;
+}
+
+/** Saved and earlier lines that match what is typed, taxed for this customer. */
 export async function suggestLines(r: Reader, typed: string, context: LineContext) {
   const suggestions = await suggestPrices(r, typed, context.pricesIncludeTax);
   if (suggestions.length === 0) return suggestions;
   const localRateId = await readStartingRateId(r, context.customerId);
-  if (!localRateId) return suggestions;
-  for (const line of suggestions) {
-    if (!line.taxRateId || line.taxRateId === localRateId) continue;
-    if (await belongsToPlace(r, line.taxRateId)) line.taxRateId = localRateId;
-  }
+  for (const line of suggestions)
+    line.taxRateId = await readRateHere(r, line.taxRateId, localRateId);
   return suggestions;
 }

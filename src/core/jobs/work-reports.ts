@@ -1,5 +1,6 @@
 import type { Updateable } from 'kysely';
 import { array, boolean, object, string, type InferType } from 'yup';
+import type { Timestamp } from '../base/calendar';
 import { sumBy } from '../base/money';
 import { found, refuse } from '../base/refusal';
 import { signedAt, type SignatureInput } from '../base/signature';
@@ -165,11 +166,11 @@ export async function deleteReport(w: Writer, id: string): Promise<void> {
   await w.db.deleteFrom('workReports').where('id', '=', id).execute();
 }
 
-/** The time and materials on all of a job's reports, each counted once. */
-export async function readRecordedWork(r: Reader, jobId: string) {
+/** The time and materials on all of a job's reports, each counted once. Timers count up to `now`. */
+export async function readRecordedWork(r: Reader, jobId: string, now?: Timestamp) {
   const reports = withoutTakenOver(await readJobReports(r, jobId));
   return {
-    minutes: sumBy(reports, (report) => report.minutesSpent),
+    minutes: sumBy(reports, (report) => (now ? stopTimer(report, now) : report).minutesSpent),
     materials: reports.flatMap((report) => report.materials),
   };
 }

@@ -3,17 +3,19 @@ import { draftJobInvoiceWith, readWorkToOffer } from '../../core/billing/job-inv
 import type { RecordedChoice } from '../../core/billing/recorded-lines';
 import type { Store } from '../../core/db/store';
 import { describeMinutes } from '../../core/jobs/time';
+import { useDevice } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { useDialog, type DialogOption } from '../../ui/Dialog';
 
 /** Opens a job's draft invoice, after offering the time and materials on its reports as lines. */
 export function useInvoiceJob() {
   const router = useRouter();
+  const { now } = useDevice();
   const dialog = useDialog();
   const { run } = useAction();
 
   async function offerWork(store: Store, jobId: string): Promise<RecordedChoice | undefined> {
-    const work = await store.read(readWorkToOffer, jobId);
+    const work = await store.read(readWorkToOffer, jobId, now().toISOString());
     if (!work) return {};
     const time = work.minutes > 0 && describeMinutes(work.minutes);
     const materials = work.materials.map(({ description }) => description).join(', ');
