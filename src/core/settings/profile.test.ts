@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { line, openBook } from '../../../testing/book';
+import { deleteDraft, saveDraft } from '../billing/drafts';
 import { saveBusinessSettings } from './business';
 import { paymentLinkFor } from './payment-link';
 import { readProfile, saveProfile } from './profile';
@@ -20,6 +21,17 @@ test('the currency locks once a document is numbered', async () => {
   await book.write(saveProfile, { currency: 'EUR' });
   await book.quote(await book.customer(), [line(100)]);
   await expect(book.write(saveProfile, { currency: 'USD' })).rejects.toThrow('fixed');
+});
+
+test('a change of currency never moves the decimal point of a saved amount', async () => {
+  const book = await openBook();
+  const id = await book.write(saveDraft, { type: 'quote', lines: [line(8000)] });
+  for (const currency of ['JPY', 'BHD'])
+    await expect(book.write(saveProfile, { currency })).rejects.toHaveProperty('fields.currency');
+  await book.write(saveProfile, { currency: 'EUR' });
+  await book.write(deleteDraft, id);
+  await book.write(saveProfile, { currency: 'JPY' });
+  expect((await book.read(readProfile)).currency).toBe('JPY');
 });
 
 test('a refused setting names its field and saves nothing', async () => {

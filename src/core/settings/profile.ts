@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 import { boolean, object, string } from 'yup';
-import { isCurrency } from '../base/currencies';
+import { currencyDecimals, isCurrency } from '../base/currencies';
 import { formatFor, type Format } from '../base/format';
 import { refuse } from '../base/refusal';
 import type { ImageLimits } from '../base/services/pickers';
@@ -99,12 +99,36 @@ export async function readFormat(r: Reader): Promise<Format> {
   return formatFor(r.locale, (await readProfile(r)).currency);
 }
 
+async function hasAmounts({ db }: Reader): Promise<boolean> {
+  const amounts = db
+    .selectFrom('priceItems')
+    .select('unitCents as cents')
+    .unionAll(db.selectFrom('jobLines').select('unitCents as cents'))
+    .unionAll(db.selectFrom('leads').select('estValueCents as cents'))
+    .unionAll(
+      db.selectFrom('documents').select('subtotalCents as cents').where('status', '<>', 'Void'),
+    );
+  const priced = db.selectFrom(amounts.as('amounts')).select('cents').where('cents', '>', 0);
+  return (await priced.limit(1).executeTakeFirst()) !== undefined;
+}
+
+async function checkCurrencyChange(r: Reader, from: string, to: string): Promise<void> {
+  if (await hasNumberedDocuments(r))
+    refuse('The currency is fixed once a document has been issued.', 'currency');
+  // Amounts are stored in minor units, so 80.00 dollars would read as 8,000 yen.
+  if (currencyDecimals(from) !== currencyDecimals(to) && (await hasAmounts(r))) {
+    refuse(
+      `Changing to ${to} would move the decimal point in every saved amount. First remove the prices, drafts, job lines, lead values and opening balances that are in ${from}.`,
+      'currency',
+    );
+  }
+}
+
 export async function saveProfile(w: Writer, changes: Partial<Profile>): Promise<void> {
   const current = await readProfile(w);
   const profile = validate(profileSchema, { ...current, ...changes });
-  if (profile.currency !== current.currency && (await hasNumberedDocuments(w))) {
-    refuse('The currency is fixed once a document has been issued.', 'currency');
-  }
+  if (profile.currency !== current.currency)
+    await checkCurrencyChange(w, current.currency, profile.currency);
   const row = { ...profile, pricesIncludeTax: toFlag(profile.pricesIncludeTax) };
   if (current.id) await w.db.updateTable('profile').set(row).execute();
   else
