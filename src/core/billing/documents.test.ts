@@ -169,3 +169,9 @@ test('the list pages without gaps, and finds numbers and names', async () => {
   expect(await find("zoe o'b")).toEqual(['INV-0004']);
   expect(await find('x%')).toEqual([]);
 });
+
+test('an undescribed line is named by its place in the editor, blank lines included', async () => {
+  const book = await openBook();
+  const lines = [line(100), line(0, null, 1, ''), line(400, null, 1, '')];
+  await expect(book.invoice(await book.customer(), lines)).rejects.toThrow('Line 3 needs');
+});

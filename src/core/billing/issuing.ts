@@ -4,6 +4,7 @@ import { LONG_TEXT, optionalDate, optionalText, validate } from '../base/validat
 import { advanceLead } from '../contacts/leads';
 import type { Writer } from '../db/store';
 import { advanceJob } from '../jobs/status';
+import { hasContent } from '../pricing/lines';
 import { rememberPrices } from '../pricing/price-list';
 import { readProfile } from '../settings/profile';
 import { readDocument, readDocumentHead, updateDocument, type Document } from './documents';
@@ -37,15 +38,21 @@ export async function issueDocument(w: Writer, id: string): Promise<void> {
 
 export async function saveAndIssue(w: Writer, input: DraftInput): Promise<string> {
   const id = await saveDraft(w, input);
+  // Blank lines are not saved, but the editor still shows them and counts them.
+  checkDescribed(input.lines ?? []);
   await issueDocument(w, id);
   return id;
+}
+
+function checkDescribed(lines: Document['lines']): void {
+  const undescribed = lines.findIndex((line) => hasContent(line) && !line.description.trim());
+  if (undescribed >= 0) refuse(`Line ${undescribed + 1} needs a description.`, 'lines');
 }
 
 async function checkComplete(w: Writer, { type, customerId, leadId, jobId, lines }: Document) {
   if (!customerId && !(type === 'quote' && leadId)) refuse('Choose a customer.', 'customerId');
   if (lines.length === 0) refuse('Add at least one line with a description.', 'lines');
-  const undescribed = lines.findIndex((line) => line.description === '');
-  if (undescribed >= 0) refuse(`Line ${undescribed + 1} needs a description.`, 'lines');
+  checkDescribed(lines);
   if (!jobId) return;
   const job = await w.db
     .selectFrom('jobs')
