@@ -134,3 +134,21 @@ test('taps: a whole day is moved in 4, and its series stay put', async ({ app })
   await app.tap('Undo');
   await app.sees('Trim the hedge', 'Mow the lawn', 'Weed the beds');
 });
+
+test('the calendar moves on to the new week while the app stays open', async ({ app, page }) => {
+  await app.seed((book) => book.customer());
+  await app.open('/jobs');
+  await app.control(/^Wednesday, March 10/).waitFor();
+  await page.clock.setSystemTime(new Date('2027-03-15T12:00:00Z'));
+  await app.control(/^Monday, March 15/).waitFor();
+});
+
+test('choosing Once withdraws the demand for a date', async ({ app }) => {
+  const customerId = await app.seed((book) => book.customer());
+  await app.open(`/job/edit?customerId=${customerId}`);
+  await app.fill({ Title: 'Hedge' });
+  await app.tap('Weekly', 'Save');
+  await app.sees('A repeating job needs a date.');
+  await app.tap('Once');
+  await expect(app.text('A repeating job needs a date.')).toHaveCount(0);
+});

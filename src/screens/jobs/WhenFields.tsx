@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { JobToEdit } from '../../core/jobs/job-form';
 import { describeMinutes } from '../../core/jobs/time';
@@ -61,6 +62,11 @@ export function WhenFields({ form }: { form: Form<JobToEdit> }) {
 
 export function RepeatFields({ form }: { form: Form<JobToEdit> }) {
   const { freq, interval } = useWatch({ control: form.control, name: 'recurrence' });
+  // A job that no longer repeats no longer needs a date.
+  const { clearErrors } = form;
+  useEffect(() => {
+    if (!freq) clearErrors('scheduledOn');
+  }, [clearErrors, freq]);
   return (
     <>
       <FormChoice form={form} name="recurrence.freq" label="Repeat" options={FREQUENCIES} />

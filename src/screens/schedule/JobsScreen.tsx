@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { isCalendarDate } from '../../core/base/calendar';
 import type { JobFilter } from '../../core/jobs/job-list';
 import { JOB_STATUS_LABELS } from '../../core/jobs/status';
-import { useFormat } from '../../hooks/app';
+import { useBusiness } from '../../hooks/app';
 import { Button, IconButton } from '../../ui/Button';
 import { Filter, optionsFrom } from '../../ui/Choice';
 import { Stack } from '../../ui/layout';
@@ -21,7 +21,7 @@ const FILTERS = optionsFrom({ All: 'All', Late: 'Late', Undated: 'No date', ...J
 
 export function JobsScreen() {
   const router = useRouter();
-  const format = useFormat();
+  const { format, today } = useBusiness();
   /** One of the filters, or a day. */
   const { show = 'All' } = useLocalSearchParams<{ show?: string }>();
   const [search, setSearch] = useState<string>();
@@ -33,7 +33,11 @@ export function JobsScreen() {
 
   const header = (
     <Stack gap="sm">
-      <ScheduleCalendar selected={day} onSelect={(date) => setShow(date === day ? 'All' : date)} />
+      <ScheduleCalendar
+        key={`as of ${today}`}
+        selected={day}
+        onSelect={(date) => setShow(date === day ? 'All' : date)}
+      />
       <Filter<string> label="Show" options={FILTERS} value={show} onChange={setShow} />
       {day && <DayJobs key={day} day={day} title={format.day(day)} empty="No jobs on this day" />}
     </Stack>
