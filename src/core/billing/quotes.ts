@@ -8,7 +8,7 @@ import { saveJob } from '../jobs/jobs';
 import { advanceJob } from '../jobs/status';
 import { logDocument, readDocument, readDocumentHead, updateDocument } from './documents';
 import { saveDraft, toDraft, type DraftInput } from './drafts';
-import { issueDocument } from './issuing';
+import { issueDocument, saveAndIssue } from './issuing';
 import { adoptJobInvoice } from './late-acceptance';
 import { convertLead } from './lead-conversion';
 import { checkUnbilled, readQuoteDrafts, refreshJobBilled } from './sources';
@@ -46,7 +46,7 @@ export async function saveAndAccept(
   draft: DraftInput,
   existingCustomerId?: string,
 ): Promise<string> {
-  const id = await saveDraft(w, draft);
+  const id = await saveAndIssue(w, draft);
   await acceptQuote(w, id, existingCustomerId);
   return id;
 }
