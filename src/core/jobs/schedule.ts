@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { type CalendarDate } from '../base/calendar';
 import { fromJson } from '../db/columns';
 import type { Reader } from '../db/store';
@@ -10,6 +11,14 @@ import { overlap, type Slot } from './time';
 /** A job on the calendar. A projected one has a `visitNumber`, and an id that names no job. */
 export type Visit = JobSummary & VisitRef & { clashes?: boolean };
 
+const NEXT_STORED = sql<number | null>`(select min(visitNumber) from jobs later
+  where seriesKey = jobs.seriesKey and visitNumber > jobs.visitNumber)`;
+
+/** A day that the next visit cannot come before, which spares working out most series. */
+const SOONEST_NEXT = sql<number>`julianday("plan" ->> 'anchorOn')
+  + iif("plan" ->> 'freq' = 'weekly', 7, 28) * ("plan" ->> 'interval')
+  * (visitNumber + 1 - ("plan" ->> 'anchorNumber'))`;
+
 /** A series with no open visit projects nothing, so archiving that visit pauses it. */
 async function readProjected(r: Reader, days: CalendarDate[]) {
   const live = r.db
@@ -20,21 +29,15 @@ async function readProjected(r: Reader, days: CalendarDate[]) {
   const stored = await r.db
     .selectFrom(live.as('live'))
     .crossJoin('jobs')
-    .select(['id', 'jobs.seriesKey', 'visitNumber', 'plan'])
+    .select(['id', 'visitNumber as after', NEXT_STORED.as('before')])
+    .select((eb) => eb.ref('plan').$notNull().as('plan'))
     .whereRef('jobs.seriesKey', '=', 'live.seriesKey')
     .whereRef('visitNumber', '>=', 'firstOpen')
-    .orderBy('live.seriesKey')
-    .orderBy('visitNumber')
+    .where(SOONEST_NEXT, '<=', sql<number>`julianday(${days.at(-1)})`)
     .execute();
-  return stored.flatMap(({ id, seriesKey, visitNumber, plan }, index) => {
-    if (!plan) return [];
-    const next = stored[index + 1];
-    const gap = {
-      after: visitNumber,
-      before: next?.seriesKey === seriesKey ? next.visitNumber : null,
-    };
-    return projectVisits(fromJson(plan), gap, days).map((visit) => ({ jobId: id, ...visit }));
-  });
+  return stored.flatMap(({ id, plan, ...gap }) =>
+    projectVisits(fromJson(plan), gap, days).map((visit) => ({ jobId: id, ...visit })),
+  );
 }
 
 /** One day's jobs in the order of their times, with those for any time last. */
