@@ -47,7 +47,7 @@ export const quoted = (period: Period): RawBuilder<Entry> => sql`
   select id, issueDate as date, 'document' as event, id as documentId, customerId, status as band,
     totalCents as cents
   from documents
-  where type = 'quote' and ${within('issueDate', period)} and status not in ('Draft', 'Void')`;
+  where type = 'quote' and ${within('issueDate', period)} and status in ('Sent', 'Accepted', 'Declined')`;
 
 /** Each band with the most days late that it holds. */
 export const DEBT_BANDS = {
@@ -66,27 +66,31 @@ export function owed({ to }: Period, today: CalendarDate): RawBuilder<Entry> {
     ([band, days]) =>
       sql`when dueDate >= coalesce(date(${asAt}, ${`-${days} days`}), '') then ${band}`,
   );
+  const changes = sql`
+    select id as invoiceId, balanceCents as cents from documents where balanceCents < 0
+    union all
+    select invoiceId, allocations.amountCents
+    from payments cross join allocations on paymentId = id where date > ${cutOff}
+    union all
+    select invoiceId, iif(kind = 'writeOff', amountCents, -amountCents)
+    from adjustments where date > ${cutOff}
+    union all
+    select creditedInvoiceId, totalCents
+    from documents where type = 'creditNote' and issueDate > ${cutOff}
+    union all
+    select coalesce(creditedInvoiceId, id), ${SIGNED_TOTAL}
+    from documents where voidedOn > ${cutOff} and +type in ('invoice', 'creditNote')`;
   return sql`
     select id, dueDate as date, 'document' as event, id as documentId, customerId,
       case ${sql.join(bands, sql` `)} end as band, cents
     from (
-      select invoiceId, sum(cents) as cents from (
-        select id as invoiceId, balanceCents as cents from documents where balanceCents > 0
+      select id, issueDate, dueDate, customerId, sum(cents) as cents from (
+        select id, issueDate, dueDate, customerId, balanceCents as cents
+        from documents where balanceCents > 0
         union all
-        select id, balanceCents from documents where balanceCents < 0
-        union all
-        select invoiceId, allocations.amountCents
-        from payments cross join allocations on paymentId = id where date > ${cutOff}
-        union all
-        select invoiceId, iif(kind = 'writeOff', amountCents, -amountCents)
-        from adjustments where date > ${cutOff}
-        union all
-        select creditedInvoiceId, totalCents
-        from documents where type = 'creditNote' and issueDate > ${cutOff}
-        union all
-        select coalesce(creditedInvoiceId, id), ${SIGNED_TOTAL}
-        from documents where voidedOn > ${cutOff} and +type in ('invoice', 'creditNote')
-      ) group by invoiceId
-    ) cross join documents on id = invoiceId
+        select id, issueDate, dueDate, customerId, cents
+        from (${changes}) cross join documents on id = invoiceId
+      ) group by id
+    )
     where cents > 0 and issueDate <= ${cutOff}`;
 }

@@ -95,10 +95,14 @@ export async function createDocuments(db: Db): Promise<void> {
   );
   await createIndexes(db, 'documents', {
     ByNumber: { ...sparse('number'), unique: true },
-    ByDate: { on: ['type', 'issueDate', 'id'] },
-    ByStatus: { on: ['type', 'status', 'issueDate', 'id'] },
+    // The columns after `id` let a report add up years of documents without reading their rows.
+    ByDate: { on: ['type', 'issueDate', 'id', 'number', 'customerId', 'totalCents'] },
+    ByStatus: { on: ['type', 'status', 'issueDate', 'id', 'totalCents'] },
     ByCustomer: sparse('customerId', 'issueDate', 'id'),
-    Owed: { on: ['dueDate', 'id', 'balanceCents'], where: 'balanceCents > 0' },
+    Owed: {
+      on: ['dueDate', 'id', 'balanceCents', 'issueDate', 'customerId'],
+      where: 'balanceCents > 0',
+    },
     Unsettled: { on: ['customerId', 'balanceCents'], where: 'balanceCents <> 0' },
     RefundDue: { on: ['issueDate', 'id'], where: 'balanceCents < 0' },
     ToShare: { on: ['toShare'], where: 'toShare = 1' },
