@@ -20,12 +20,10 @@ import { readDraftId } from './to-invoice';
 export async function readJobBilling(r: Reader, jobId: string) {
   const job = await readJob(r, jobId);
   const quotes = await readAcceptedQuotes(r, jobId);
-  const sources = await r.db
+  const invoiceIds = r.db
     .selectFrom('invoiceSources')
-    .selectAll()
-    .where('jobId', '=', jobId)
-    .execute();
-  const invoiceIds = sources.map((source) => source.invoiceId);
+    .select('invoiceId')
+    .where('jobId', '=', jobId);
   const documents = await documentSummaries(r)
     .select('jobId')
     .where((eb) => eb('jobId', '=', jobId).or('documents.id', 'in', invoiceIds))
