@@ -10,6 +10,9 @@ import { radius, space, useColors } from '../../../ui/theme';
 import { COLUMN_WIDTH } from './geometry';
 import { LeadCard, type CardActions } from './LeadCard';
 
+/** About one card. Cards are costly to draw, and several columns open at once. */
+const DRAWN_AHEAD = 110;
+
 interface ColumnProps extends CardActions {
   stage: LeadStage;
   total: { count: number; valueCents: number } | undefined;
@@ -44,6 +47,7 @@ export function Column({ stage, total, isTarget, isReached, liftedId, ...actions
           <LeadCard lead={item} isLifted={item.id === liftedId} {...actions} />
         )}
         onEndReached={loadMore}
+        drawDistance={DRAWN_AHEAD}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
       />
