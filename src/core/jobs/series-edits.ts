@@ -13,8 +13,9 @@ import {
   type JobContent,
   type JobHead,
 } from './job-rows';
-import { visitDate } from './recurrence';
-import { continueSeries, readLaterVisits } from './series';
+import { hasVisit, visitDate } from './recurrence';
+import { continueSeries, readLaterVisits, type LaterVisit } from './series';
+import { setJobStatus } from './status';
 
 /** How an edit of one visit reaches the visits after it. */
 
@@ -70,6 +71,19 @@ export async function shiftSeries(w: Writer, id: string): Promise<void> {
   await replan(w, job, plan);
 }
 
+/**
+ * Cancels visits that were stored early and now lie past the end, unless they were moved or are on
+ * a document. They leave the series, so that a later end brings their days back.
+ */
+async function dropVisits(w: Writer, visits: LaterVisit[]): Promise<void> {
+  for (const visit of visits) {
+    if (visit.status !== 'Scheduled' || !isOnPlan(visit) || (await hasDocuments(w, visit.id)))
+      continue;
+    await updateJob(w, visit.id, { seriesKey: null, plan: null });
+    await setJobStatus(w, visit.id, 'Cancelled');
+  }
+}
+
 /** Starts, changes or stops the repeating from this visit on. */
 export async function setRecurrence(w: Writer, id: string, rule: Recurrence | null): Promise<void> {
   const job = await readJobHead(w, id);
@@ -79,12 +93,16 @@ export async function setRecurrence(w: Writer, id: string, rule: Recurrence | nu
 
   if (!rule) {
     for (const visit of [job, ...later]) await updateJob(w, visit.id, { plan: null });
+    await dropVisits(w, later);
   } else if (job.plan && keepsPace) {
     for (const visit of [job, ...later]) {
       await updateJob(w, visit.id, {
         plan: toJson({ ...(visit.plan ?? job.plan), until: rule.until }),
       });
     }
+    const isPastEnd = ({ plan, visitNumber }: LaterVisit) =>
+      plan !== null && !hasVisit({ ...plan, until: rule.until }, visitNumber);
+    await dropVisits(w, later.filter(isPastEnd));
   } else {
     if (later.some(isBegun) || (!isOpen(job) && later.some(isOpen))) {
       refuse('Change how often on the next visit still to do.', 'recurrence.freq');

@@ -152,6 +152,20 @@ test('the pace can be changed, and the repeating stopped', async () => {
   expect(await completeNext(book)).toBeUndefined();
 });
 
+test('a visit that was only opened in advance does not outlast its series', async () => {
+  const { book, jobId, days } = await juneRound();
+  await book.write(storeVisit, { jobId, visitNumber: 2 });
+  await book.write(storeVisit, { jobId, visitNumber: 4 });
+  await edit(book, jobId, { recurrence: weekly(1, '2027-06-10') });
+  expect(await days()).toEqual([3, 10]);
+  await edit(book, jobId, { recurrence: weekly() });
+  expect(await days()).toEqual([3, 10, 17, 24]);
+
+  await book.write(moveVisit, { jobId, visitNumber: 3 }, at('2027-06-18'));
+  await edit(book, jobId, { recurrence: { freq: null, interval: 1, until: null } });
+  expect(await days()).toEqual([3, 18]);
+});
+
 test('archiving the open visit pauses a series, deleting a skip undoes it, and deleting the visit ends it', async () => {
   const { book, jobId, days } = await juneRound();
   const skipped = await book.write(skipVisit, { jobId, visitNumber: 2 });

@@ -36,6 +36,8 @@ function readEarlierOpenVisit(r: Reader, { seriesKey, visitNumber }: Place) {
     .executeTakeFirst();
 }
 
+export type LaterVisit = Awaited<ReturnType<typeof readLaterVisits>>[number];
+
 /** The stored visits after this one, in order. */
 export async function readLaterVisits(r: Reader, { seriesKey, visitNumber }: Place) {
   if (!seriesKey) return [];
