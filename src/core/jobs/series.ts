@@ -25,15 +25,23 @@ type Place = Pick<JobHead, 'seriesKey' | 'visitNumber'>;
 export const IS_OPEN_VISIT = sql<SqlBool>`seriesKey is not null
   and status not in ('Completed', 'Cancelled') and archived = 0`;
 
-function readEarlierOpenVisit(r: Reader, { seriesKey, visitNumber }: Place) {
-  return r.db
+async function hasOpenVisit(r: Reader, side: '<' | '>', { seriesKey, visitNumber }: Place) {
+  const visit = await r.db
     .selectFrom('jobs')
     .select('id')
     .where(IS_OPEN_VISIT)
     .where('seriesKey', '=', seriesKey)
-    .where('visitNumber', '<', visitNumber)
+    .where('visitNumber', side, visitNumber)
     .limit(1)
     .executeTakeFirst();
+  return visit !== undefined;
+}
+
+/** Where a job stands among the open visits of its series. Null if it is not one of them. */
+export async function readOpenPlace(r: Reader, job: JobHead) {
+  if (!job.plan || !isOpen(job)) return null;
+  if (await hasOpenVisit(r, '<', job)) return 'later';
+  return (await hasOpenVisit(r, '>', job)) ? 'first' : 'only';
 }
 
 export type LaterVisit = Awaited<ReturnType<typeof readLaterVisits>>[number];
@@ -43,7 +51,7 @@ export async function readLaterVisits(r: Reader, { seriesKey, visitNumber }: Pla
   if (!seriesKey) return [];
   const visits = await r.db
     .selectFrom('jobs')
-    .select(['id', 'visitNumber', 'status', 'scheduledOn', 'scheduledTime', 'plan'])
+    .select(['id', 'visitNumber', 'status', 'scheduledOn', 'scheduledTime', 'plan', 'archived'])
     .where('seriesKey', '=', seriesKey)
     .where('visitNumber', '>', visitNumber)
     .orderBy('visitNumber')
@@ -85,14 +93,23 @@ export async function storeVisit(w: Writer, { jobId, visitNumber }: VisitRef): P
 /** After a visit is completed or skipped, sees that the next one still to do is stored. */
 export async function continueSeries(w: Writer, job: JobHead): Promise<void> {
   // A skip in advance stores nothing more. The visit before it will carry the series past it.
-  if (job.status === 'Cancelled' && (await readEarlierOpenVisit(w, job))) return;
+  if (job.status === 'Cancelled' && (await hasOpenVisit(w, '<', job))) return;
   let { plan, visitNumber } = job;
   for (const visit of await readLaterVisits(w, job)) {
     if (visit.visitNumber > visitNumber + 1) break;
-    if (isOpen(visit)) return;
+    if (isOpen(visit) && !visit.archived) return;
     ({ plan, visitNumber } = visit);
   }
   if (plan && hasVisit(plan, visitNumber + 1)) await addVisit(w, job, plan, visitNumber + 1);
+}
+
+/**
+ * Call before a job is archived or deleted. If a later open visit keeps its series alive, those
+ * in between would have nothing left to be projected from.
+ */
+export async function handOnSeries(w: Writer, id: string): Promise<void> {
+  const job = await readJobHead(w, id);
+  if ((await readOpenPlace(w, job)) === 'first') await continueSeries(w, job);
 }
 
 /** The first visit after this one that is not skipped. It has no `id` while it is projected. */

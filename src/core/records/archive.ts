@@ -5,7 +5,8 @@ import { setContactArchived } from '../contacts/upkeep';
 import { toFlag, type Flag } from '../db/columns';
 import { page } from '../db/paging';
 import type { Reader, Writer } from '../db/store';
-import { isOpen, readJobHead, updateJob } from '../jobs/job-rows';
+import { readJobHead, updateJob } from '../jobs/job-rows';
+import { handOnSeries, readOpenPlace } from '../jobs/series';
 import { identify, type Owner, type RecordKind } from '../timeline/owner';
 
 export interface RecordHead {
@@ -41,23 +42,26 @@ export function listArchived(r: Reader, kind: RecordKind, after?: object): Promi
 export async function setArchived(w: Writer, owner: Owner, archived: boolean): Promise<void> {
   const { kind, id, ...record } = await readRecord(w, owner);
   if (Boolean(record.archived) === archived) return;
-  if (kind === 'job') await updateJob(w, id, { archived: toFlag(archived) });
-  else await setContactArchived(w, { kind, id }, archived);
+  if (kind !== 'job') return setContactArchived(w, { kind, id }, archived);
+  if (archived) await handOnSeries(w, id);
+  await updateJob(w, id, { archived: toFlag(archived) });
 }
 
 interface LooseEnds {
   owedCents?: number;
   openJobs?: number;
-  /** The job is the coming visit of a series, which cannot go on without it. */
+  /** The job is the only open visit of a series, which cannot go on without it. */
   holdsSeries?: boolean;
+  /** An earlier visit is still open, and would project this one again if it were deleted. */
+  comesBack?: boolean;
 }
 
 /** What the user should hear before a record is archived or deleted. */
 export async function readLooseEnds(r: Reader, owner: Owner): Promise<LooseEnds> {
   if ('leadId' in owner) return {};
   if ('jobId' in owner) {
-    const job = await readJobHead(r, owner.jobId);
-    return { holdsSeries: job.plan !== null && isOpen(job) };
+    const place = await readOpenPlace(r, await readJobHead(r, owner.jobId));
+    return { holdsSeries: place === 'only', comesBack: place === 'later' };
   }
   const { customerId } = owner;
   const { owedCents } = await readCustomerBalance(r, customerId);

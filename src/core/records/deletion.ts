@@ -4,6 +4,7 @@ import { removeCustomer, removeLead } from '../contacts/upkeep';
 import type { Schema } from '../db/schema';
 import type { Reader, Writer } from '../db/store';
 import { hasDocuments } from '../jobs/job-rows';
+import { handOnSeries } from '../jobs/series';
 import { removeJobs } from '../jobs/upkeep';
 import { identify, type Owner } from '../timeline/owner';
 import { readRecord } from './archive';
@@ -60,7 +61,10 @@ export async function deleteRecord(w: Writer, owner: Owner): Promise<void> {
   if (obstacle) refuse(obstacle);
   const { kind, id } = identify(owner);
   if (kind === 'lead') return removeLead(w, id);
-  if (kind === 'job') return removeJobs(w, 'id', id);
+  if (kind === 'job') {
+    await handOnSeries(w, id);
+    return removeJobs(w, 'id', id);
+  }
   await removeJobs(w, 'customerId', id);
   await removeCustomer(w, id);
 }

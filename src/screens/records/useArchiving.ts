@@ -54,12 +54,14 @@ export function useArchiving() {
     run(async (store) => {
       const { name, obstacle, contents } = await store.read(previewDeletion, owner);
       if (obstacle) return dialog.tell({ title: `${name} must be kept`, message: obstacle });
-      const { holdsSeries } = await store.read(readLooseEnds, owner);
+      const { holdsSeries, comesBack } = await store.read(readLooseEnds, owner);
       const going = Object.entries(contents).flatMap(([noun, n]) => (n ? counted(n, noun) : []));
       const agreed = await dialog.confirm({
         title: `Delete ${name}?`,
         message: [
           holdsSeries && 'It repeats, and deleting it ends the series.',
+          comesBack &&
+            'It repeats, so it will come back on its usual day. To skip it, use Cancel visit.',
           going.length > 0 && `This also deletes ${going.join(', ')}.`,
           'It cannot be undone, though the app’s snapshots keep a copy for about 30 days.',
         ]
