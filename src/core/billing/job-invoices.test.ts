@@ -12,7 +12,7 @@ import { correctDocument } from './copies';
 import { listDocuments } from './document-list';
 import { draftAllInvoices, issueAllInvoices, readRunInvoices } from './invoice-runs';
 import { issueDocument } from './issuing';
-import { draftJobInvoice, draftJobInvoiceWith } from './job-invoices';
+import { draftJobInvoice, draftJobInvoiceWith, readJobBilling } from './job-invoices';
 import { saveTaxRate } from './rate-changes';
 import { billStage } from './stages';
 import { readJobsToInvoice, setNoCharge } from './to-invoice';
@@ -46,6 +46,23 @@ test('a job’s invoice takes its accepted quote in place of its lines', async (
   expect((await book.document(await book.write(draftJobInvoice, jobId))).lines).toEqual([
     line(9000),
   ]);
+});
+
+test('a cancelled job keeps its deposit, and has nothing left to bill until it is reopened', async () => {
+  const { book, customerId } = await openRound();
+  const jobId = await addJob(book, { customerId });
+  const quoteId = await book.acceptedQuote(customerId, [line(9000)], { jobId });
+  const deposit = { quoteId, description: 'Deposit', kind: 'amount', value: 2000 } as const;
+  await book.pay(await book.write(billStage, deposit), 2000);
+
+  await book.write(setJobStatus, jobId, 'Cancelled');
+  expect(await book.read(readJobBilling, jobId)).toMatchObject({
+    billedCents: 2000,
+    paidCents: 2000,
+    unbilledCents: 0,
+  });
+  await book.write(setJobStatus, jobId, 'Scheduled');
+  expect(await book.read(readJobBilling, jobId)).toMatchObject({ unbilledCents: 7000 });
 });
 
 test('recorded work is added once, at listed prices restated for the invoice', async () => {

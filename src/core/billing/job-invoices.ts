@@ -41,7 +41,7 @@ export async function readJobBilling(r: Reader, jobId: string) {
     billedCents: sumBy(own, (invoice) => invoice.totalCents - invoice.creditedCents),
     isCredited: own.some((invoice) => invoice.creditedCents > 0),
     paidCents: sumBy(own, (invoice) => invoice.paidCents - invoice.refundedCents),
-    unbilledCents: job.noCharge ? 0 : leftCents,
+    unbilledCents: job.noCharge || job.status === 'Cancelled' ? 0 : leftCents,
     /** An invoice that covers several jobs cannot say which of them has been paid for. */
     sharesAnInvoice: own.length < invoices.length,
   };
