@@ -1,3 +1,4 @@
+import { draftJobInvoice } from '../src/core/billing/job-invoices';
 import { saveLead } from '../src/core/contacts/leads';
 import { saveJob } from '../src/core/jobs/jobs';
 import { line } from '../testing/book';
@@ -180,4 +181,15 @@ test('one search finds people, jobs and documents, and tags group them', async (
   await app.fill({ Name: 'Agent' });
   await app.tap('Green', 'Save', /^Agent Green/, 'Delete tag', 'Delete tag');
   await app.sees('No tags yet');
+});
+
+test('a job’s form says when a draft invoice already sets its price', async ({ app }) => {
+  let jobId = '';
+  await app.seed(async (book) => {
+    const customerId = await book.customer();
+    jobId = await book.write(saveJob, { customerId, title: 'Fix the tap', lines: [line(8000)] });
+    await book.write(draftJobInvoice, jobId);
+  });
+  await app.open(`/job/edit?id=${jobId}`);
+  await app.sees(/price is set by its draft invoice/);
 });

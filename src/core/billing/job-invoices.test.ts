@@ -65,6 +65,22 @@ test('a cancelled job keeps its deposit, and has nothing left to bill until it i
   expect(await book.read(readJobBilling, jobId)).toMatchObject({ unbilledCents: 7000 });
 });
 
+test('a job names the document that sets its price in place of its own lines', async () => {
+  const { book, customerId, finished } = await openRound();
+  const jobId = await finished();
+  const pricedBy = async () => (await book.read(readJobBilling, jobId)).pricedBy;
+  expect(await pricedBy()).toBeNull();
+
+  const id = await book.write(draftJobInvoice, jobId);
+  expect(await pricedBy()).toMatchObject({ id, number: null });
+  await book.write(issueDocument, id);
+  expect(await pricedBy()).toMatchObject({ number: 'INV-0001' });
+  await book.write(voidDocument, id);
+  expect(await pricedBy()).toBeNull();
+  await book.acceptedQuote(customerId, [line(9000)], { jobId });
+  expect(await pricedBy()).toMatchObject({ number: 'Q-0001' });
+});
+
 test('recorded work is added once, at listed prices restated for the invoice', async () => {
   const { book, finished } = await openRound();
   const jobId = await finished({ pricesIncludeTax: true });

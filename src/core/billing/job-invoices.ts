@@ -35,8 +35,11 @@ export async function readJobBilling(r: Reader, jobId: string) {
   const own = invoices.filter((invoice) => invoice.jobId === jobId);
   const linesCents = job.billed ? 0 : computeTotals(job, await readTaxRates(r)).totalCents;
   const leftCents = quotes.length ? sumBy(quotes, (quote) => quote.unbilledCents) : linesCents;
+  const draft = documents.find(({ type, status }) => type === 'invoice' && status === 'Draft');
   return {
     documents,
+    /** The document that now sets the price, so that editing the job's own lines will not. */
+    pricedBy: draft ?? quotes[0] ?? invoices[0] ?? null,
     quotedCents: sumBy(quotes, (quote) => quote.totalCents),
     billedCents: sumBy(own, (invoice) => invoice.totalCents - invoice.creditedCents),
     isCredited: own.some((invoice) => invoice.creditedCents > 0),

@@ -13,6 +13,7 @@ import { FormChoice, FormText, useField } from '../shared/form/fields';
 import { FormScreen, More } from '../shared/form/FormScreen';
 import { LineEditor } from '../shared/lines/LineEditor';
 import { SiteField } from '../shared/SiteField';
+import { PricedElsewhere } from './PricedElsewhere';
 import { RepeatFields, WhenFields } from './WhenFields';
 
 const STARTING_STATUS = 'Unless you choose, it is Scheduled with a date and an Enquiry without.';
@@ -46,6 +47,7 @@ function JobForm({ initial }: { initial: JobToEdit }) {
       <SiteField form={form} customerId={customer.value} />
       <WhenFields form={form} />
       <RepeatFields form={form} />
+      {initial.id ? <PricedElsewhere jobId={initial.id} /> : null}
       <LineEditor
         form={form}
         customerId={customer.value}
