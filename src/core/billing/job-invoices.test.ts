@@ -8,7 +8,7 @@ import { setJobStatus } from '../jobs/status';
 import { addReport } from '../jobs/work-reports';
 import { savePriceItem } from '../pricing/price-list';
 import { draftChosenJobs } from './combined-invoices';
-import { correctDocument } from './copies';
+import { correctDocument, duplicateDocument } from './copies';
 import { listDocuments } from './document-list';
 import { draftAllInvoices, issueAllInvoices, readRunInvoices } from './invoice-runs';
 import { issueDocument } from './issuing';
@@ -79,6 +79,48 @@ test('a job names the document that sets its price in place of its own lines', a
   expect(await pricedBy()).toBeNull();
   await book.acceptedQuote(customerId, [line(9000)], { jobId });
   expect(await pricedBy()).toMatchObject({ number: 'Q-0001' });
+});
+
+test('the duplicate of a void invoice bills its jobs, and no other duplicate does', async () => {
+  const { book, finished, billEveryone, waiting } = await openRound();
+  const jobIds = [await finished(), await finished()];
+  const [{ id }] = (await billEveryone()).invoices;
+  const early = await book.write(duplicateDocument, id);
+  await book.write(voidDocument, id);
+  const copy = await book.write(duplicateDocument, id);
+  const spare = await book.write(duplicateDocument, id);
+
+  for (const other of [early, spare]) await book.write(issueDocument, other);
+  expect(await waiting()).toEqual(jobIds);
+  await book.write(issueDocument, copy);
+  expect(await waiting()).toEqual([]);
+});
+
+test('the duplicate of a void final invoice deducts the deposit, at the quoted rate', async () => {
+  const { book, customerId, finished, billEveryone, waiting } = await openRound();
+  const jobId = await finished();
+  const quoteId = await book.acceptedQuote(customerId, [line(9000, book.tax)], { jobId });
+  await book.write(billStage, { quoteId, description: 'Deposit', kind: 'amount', value: 2200 });
+  const [{ id }] = (await billEveryone()).invoices;
+  await book.write(voidDocument, id);
+  await book.write(saveTaxRate, { id: book.tax, parts: [{ name: 'Tax', ppm: 200_000 }] });
+
+  const copy = await book.write(duplicateDocument, id);
+  await book.write(issueDocument, copy);
+  expect(await book.document(copy)).toMatchObject({ jobId, totalCents: 7700 });
+  expect(await waiting()).toEqual([]);
+});
+
+test('the duplicate of a void invoice claims no quote whose new stage it cannot deduct', async () => {
+  const { book, customerId, finished, billEveryone, waiting } = await openRound();
+  const jobIds = [await finished(), await finished()];
+  const quoteId = await book.acceptedQuote(customerId, [line(9000)], { jobId: jobIds[0] });
+  const [{ id }] = (await billEveryone()).invoices;
+  await book.write(voidDocument, id);
+  await book.write(billStage, { quoteId, description: 'Deposit', kind: 'amount', value: 2000 });
+
+  await book.write(issueDocument, await book.write(duplicateDocument, id));
+  expect(await waiting()).toEqual(jobIds);
 });
 
 test('recorded work is added once, at listed prices restated for the invoice', async () => {
