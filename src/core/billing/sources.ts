@@ -68,7 +68,9 @@ export async function checkUnbilled(r: Reader, source: Source): Promise<void> {
     if (quote.status !== 'Accepted') {
       const standing = quote.status === 'Sent' ? 'unanswered' : quote.status.toLowerCase();
       const which = quote.number ? ` ${quote.number} is ${standing}.` : '';
-      refuse(`Only an accepted quote can be invoiced.${which}`);
+      const advice =
+        quote.status === 'Void' ? ' Delete any draft made from it, and start again.' : '';
+      refuse(`Only an accepted quote can be invoiced.${which}${advice}`);
     }
   } else if (source.jobId) {
     if (invoice)

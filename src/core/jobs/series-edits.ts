@@ -117,18 +117,31 @@ export async function setRecurrence(w: Writer, id: string, rule: Recurrence | nu
   if (!isOpen(job)) await continueSeries(w, await readJobHead(w, id));
 }
 
+/** The parts of a visit that follow an edit, each by itself. */
+const PARTS = [
+  ['customerId'],
+  ['title'],
+  ['siteAddress'],
+  ['notes'],
+  ['lengthMinutes'],
+  ['lines', 'pricesIncludeTax'],
+] as const;
+
 /**
- * Changes a job, and with it the later visits that were stored early as its copies. Otherwise a
- * visit moved in advance would hand the old price on to the rest of the series.
+ * Changes a job, and whatever the visits stored after it still had in common with it. Otherwise a
+ * visit moved or noted in advance would hand the old price on to the rest of the series.
  */
 export async function changeContent(w: Writer, job: JobHead, content: JobContent): Promise<void> {
-  const describe = async (visit: JobHead) => JSON.stringify(await readJobContent(w, visit));
-  const before = await describe(job);
+  const before = await readJobContent(w, job);
   await replaceJobContent(w, job.id, content);
   if (!isOpen(job)) return;
   for (const { id, status } of await readLaterVisits(w, job)) {
     if (isBegun({ status }) || (await hasDocuments(w, id))) continue;
-    if ((await describe(await readJobHead(w, id))) === before)
-      await replaceJobContent(w, id, content);
+    const visit = await readJobContent(w, await readJobHead(w, id));
+    const shared = PARTS.filter((keys) =>
+      keys.every((key) => JSON.stringify(visit[key]) === JSON.stringify(before[key])),
+    );
+    const edits = Object.fromEntries(shared.flat().map((key) => [key, content[key]]));
+    await replaceJobContent(w, id, { ...visit, ...edits });
   }
 }

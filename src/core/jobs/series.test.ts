@@ -127,6 +127,19 @@ test('a price rise reaches visits that were moved or skipped in advance', async 
   });
 });
 
+test('a price rise reaches a visit with its own note, but not one with its own price', async () => {
+  const { book, jobId } = await juneRound({ lines: [line(4500)] });
+  const noted = await book.write(storeVisit, { jobId, visitNumber: 2 });
+  const priced = await book.write(storeVisit, { jobId, visitNumber: 3 });
+  await edit(book, priced, { lines: [line(9000)] });
+  await edit(book, noted, { notes: 'Bring the ladder' });
+  await edit(book, jobId, { title: 'Mow and edge', lines: [line(5000)] });
+  expect([await book.read(readJob, noted), await book.read(readJob, priced)]).toMatchObject([
+    { title: 'Mow and edge', lines: [line(5000)], notes: 'Bring the ladder' },
+    { title: 'Mow and edge', lines: [line(9000)] },
+  ]);
+});
+
 test('a series that is ended in advance runs up to that visit', async () => {
   const { book, jobId, days } = await juneRound();
   await book.write(moveVisit, { jobId, visitNumber: 4 }, at('2027-06-25'));
