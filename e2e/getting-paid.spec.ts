@@ -65,8 +65,8 @@ test('a payment spread by hand stays so when its amount is corrected', async ({ 
   await app.fill({ 'Invoice INV-0001': '' });
   await app.sees('These add up to $120.00.');
   await expect(app.text(/\$125\.00/)).toHaveCount(0);
-  await app.field('Amount').clear();
-  await app.field('Amount').pressSequentially('120');
+  // Real keys would race the field, which selects its text a moment after it takes the focus.
+  for (const Amount of ['', '1', '12', '120']) await app.fill({ Amount });
   await app.tap('Save');
   await app.sees('Payment received for INV-0002, INV-0003');
 });
